@@ -1,0 +1,59 @@
+import type { Adjuster } from "../records/index.ts";
+import { formatMagnitude, formatNumber, type PressureUnit } from "../units/index.ts";
+import { ADJUSTER_ROLE_DETAILS } from "./roles.ts";
+
+const ABBREVIATED_NAMES = ["LSC", "HSC", "LSR", "HSR", "HBO"];
+
+/** Spells out an abbreviated name: "High-speed compression" for "HSC". */
+export function formatAdjusterTitle(adjuster: Adjuster): string {
+  return ABBREVIATED_NAMES.includes(adjuster.name)
+    ? ADJUSTER_ROLE_DETAILS[adjuster.role].title
+    : adjuster.name;
+}
+
+/** Formats a value without its unit: "7", "+2", "5.93" or "Firm". */
+export function formatAdjusterValue(
+  adjuster: Adjuster,
+  value: number,
+  pressureUnit: PressureUnit,
+): string {
+  if (adjuster.unit === "psi") return formatMagnitude(value, pressureUnit);
+  if (adjuster.unit === "positions") return adjuster.positionLabels?.[value] ?? String(value + 1);
+
+  const magnitude = formatNumber(Math.abs(value), 2);
+  if (value < 0) return `−${magnitude}`;
+  return adjuster.direction === "from center" && value > 0 ? `+${magnitude}` : magnitude;
+}
+
+/** Returns the text that follows a value: "psi", "from closed", "turns from open", or "" for a lever. */
+export function formatAdjusterUnit(
+  adjuster: Adjuster,
+  value: number,
+  pressureUnit: PressureUnit,
+): string {
+  const origin = adjuster.direction === "from center" ? "from centre" : adjuster.direction;
+  switch (adjuster.unit) {
+    case "psi":
+      return pressureUnit;
+    case "lbs/in":
+      return "lb/in";
+    case "spacers":
+      return value === 1 ? "spacer" : "spacers";
+    case "clicks":
+      return origin;
+    case "turns":
+      return `${value === 1 ? "turn" : "turns"} ${origin}`;
+    case "positions":
+      return "";
+  }
+}
+
+/** Formats a value with its unit: "7 from closed", "86 psi" or "Firm". */
+export function formatAdjusterSetting(
+  adjuster: Adjuster,
+  value: number,
+  pressureUnit: PressureUnit,
+): string {
+  const unit = formatAdjusterUnit(adjuster, value, pressureUnit);
+  return `${formatAdjusterValue(adjuster, value, pressureUnit)} ${unit}`.trim();
+}

@@ -1,0 +1,4 @@
+export * from "./formatting.ts";
+export * from "./instructions.ts";
+export * from "./roles.ts";
+export * from "./values.ts";

@@ -1,0 +1,69 @@
+import type { Adjustment } from "../adjusters/index.ts";
+import type { BaselineContext } from "../baseline/index.ts";
+import type {
+  AdjusterReference,
+  AdviceSource,
+  Bike,
+  Component,
+  Outcome,
+  Ride,
+  RidingStyle,
+  Setup,
+  SetupValue,
+  TuneEnd,
+  TuneMessage,
+} from "../records/index.ts";
+import type { BlockedChange } from "../setup/index.ts";
+
+/** One of the bike's last 10 setups. */
+export interface SetupSummary {
+  source: Setup["source"];
+  /** The symptom of the tune session that created the setup. */
+  symptom: string | null;
+  adjustments: Adjustment[];
+  outcome: Outcome | null;
+}
+
+/** Everything a model may know. It has no email address and no field imported from a provider. */
+export interface AdviceContext {
+  riderWeightKg: number | null;
+  style: RidingStyle;
+  bike: Pick<Bike, "make" | "model" | "year" | "wheelSize">;
+  /** The installed fork and shock. */
+  components: Component[];
+  currentValues: SetupValue[];
+  /** Newest first. */
+  recentSetups: SetupSummary[];
+  blockedChanges: BlockedChange[];
+  /** Recent measurements that were taken at the current spring setting. */
+  measuredSag: { componentId: string; sagPercent: number }[];
+  recentRideFeedback: Pick<Ride, "feel" | "outcome" | "terrain" | "notes">[];
+  end: TuneEnd;
+  /** The symptom, then alternating questions and answers. */
+  messages: TuneMessage[];
+}
+
+export interface ProposedChange extends AdjusterReference {
+  to: number;
+  reason: string;
+}
+
+/** A model's reply before validation. */
+export type Advice =
+  | { kind: "changes"; changes: ProposedChange[]; expectedFeel: string; tradeOff: string }
+  | { kind: "question"; questionId: string | null; text: string; quickReplies: string[] }
+  | { kind: "service"; componentId: string | null; text: string }
+  | { kind: "none"; text: string };
+
+export interface AdviceOptions {
+  signal: AbortSignal;
+  /** On the single repeat: why validation rejected the first reply. */
+  rejectionReason?: string;
+}
+
+export interface AdviceModel {
+  source: AdviceSource;
+  advise: (context: AdviceContext, options: AdviceOptions) => Promise<Advice>;
+  /** Returns values before validation. */
+  generateBaseline: (context: BaselineContext, options: AdviceOptions) => Promise<SetupValue[]>;
+}

@@ -1,0 +1,4 @@
+export * from "./auth.ts";
+export * from "./endpoint.ts";
+export * from "./errors.ts";
+export * from "./server-config.ts";

@@ -1,0 +1,3 @@
+export * from "./conversions.ts";
+export * from "./dates.ts";
+export * from "./number-input.ts";
