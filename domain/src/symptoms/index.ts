@@ -1,0 +1,1 @@
+export * from "./symptom-chips.ts";
