@@ -1,0 +1,140 @@
+import type { CatalogBrand } from "../types.ts";
+
+export const FORMULA: CatalogBrand = {
+  name: "Formula",
+  aliases: [],
+  models: [
+    {
+      name: "Selva S",
+      kind: "fork",
+      years: [2017, null],
+      travelsMm: [120, 130, 140, 150, 160, 170, 180],
+      damperIds: ["Selva CTS"],
+      springTypes: ["air"],
+      maxPressurePsi: 125,
+      sourceType: "review",
+      sources: [
+        "https://mbr.co.uk/news/product_news/formula-selva-347730",
+        "https://mbr.co.uk/?p=400200",
+        "https://www.rideformula.com/wp-content/uploads/2018/10/Manuale_SELVA_S_GB.pdf",
+      ],
+    },
+    {
+      name: "Selva R",
+      kind: "fork",
+      years: [2019, null],
+      travelsMm: [120, 130, 140, 150, 160, 170, 180],
+      damperIds: ["Selva CTS"],
+      springTypes: ["air"],
+      secondChamber: "Negative chamber",
+      sourceType: "review",
+      sources: ["https://mbr.co.uk/?p=400200"],
+    },
+    {
+      name: "Belva",
+      kind: "fork",
+      years: [2024, null],
+      travelsMm: [170, 180],
+      damperIds: [],
+      springTypes: ["air"],
+      maxPressurePsi: 85,
+      sourceType: "transcribed",
+      sources: [
+        "https://www.rideformula.com/wp-content/uploads/2024/03/Manuale-Utente-Belva-ENG.pdf",
+      ],
+    },
+    {
+      name: "Mod",
+      kind: "shock",
+      years: [2021, null],
+      damperIds: ["Mod"],
+      springTypes: ["coil"],
+      sourceType: "review",
+      sources: [
+        "https://www.wideopenmountainbike.com/2025/04/tested-petes-formula-mod-coil-shock-review",
+        "https://www.rideformula.com/wp-content/uploads/2020/09/MOD-Owner-Manual.pdf",
+      ],
+    },
+  ],
+  dampers: [
+    {
+      id: "Selva CTS",
+      name: "Selva CTS",
+      aliases: ["CTS"],
+      kind: "fork",
+      years: [2017, null],
+      adjusters: [
+        {
+          name: "Compression",
+          role: "lsc",
+          count: 12,
+          location: "Blue dial, top of the right leg.",
+        },
+        { name: "Rebound", role: "lsr", count: 21, location: "Red dial, bottom of the right leg." },
+        {
+          name: "Lockout",
+          role: "climbSwitch",
+          positions: ["Open", "Locked"],
+          isEstimate: true,
+          location: "Lever, top of the right leg.",
+        },
+      ],
+      behavior: [
+        "The compression curve is changed by fitting another of seven CTS valves.",
+        "On the Selva R, too much negative pressure costs support.",
+        "Neopos spacers are compressible and ramp up less than rigid ones.",
+      ],
+      sourceType: "review",
+      sources: [
+        "https://mbr.co.uk/news/product_news/formula-selva-347730",
+        "https://mbr.co.uk/?p=400200",
+      ],
+    },
+    {
+      id: "Mod",
+      name: "Mod",
+      kind: "shock",
+      years: [2021, null],
+      adjusters: [
+        { name: "LSC", role: "lsc", count: 17, location: "Blue dial on the reservoir." },
+        { name: "Rebound", role: "lsr", count: 13, location: "Red dial on the shaft-end eyelet." },
+        {
+          name: "Climb switch",
+          role: "climbSwitch",
+          positions: ["Open", "Firm"],
+          location: "Lever on the reservoir.",
+        },
+      ],
+      behavior: ["It comes with three CTS compression valves, of which gold is the softest."],
+      sourceType: "review",
+      sources: [
+        "https://www.wideopenmountainbike.com/2025/04/tested-petes-formula-mod-coil-shock-review",
+      ],
+    },
+  ],
+  pressureCharts: [
+    {
+      model: "Selva S",
+      years: [2019, null],
+      travelMm: [120, 180],
+      interpolation: "linear",
+      inputs: [110, 125, 150, 175, 200, 225, 250, 275],
+      pressuresPsi: [45, 55, 65, 75, 85, 95, 105, 115],
+      sourceType: "transcribed",
+      sources: ["https://www.rideformula.com/wp-content/uploads/2018/10/Manuale_SELVA_S_GB.pdf"],
+    },
+    {
+      model: "Belva",
+      years: [2024, null],
+      travelMm: [170, 180],
+      interpolation: "linear",
+      inputs: [110, 155, 200],
+      pressuresPsi: [50, 65, 80],
+      sourceType: "transcribed",
+      sources: [
+        "https://www.rideformula.com/wp-content/uploads/2024/03/Manuale-Utente-Belva-ENG.pdf",
+      ],
+    },
+  ],
+  dampingCharts: [],
+};

@@ -1,0 +1,137 @@
+import type { CatalogDamper } from "../../types.ts";
+
+export const DAMPERS: CatalogDamper[] = [
+  {
+    id: "MC2 (Mezzer Pro)",
+    name: "MC2",
+    kind: "fork",
+    years: [2020, null],
+    adjusters: [
+      {
+        name: "LSC",
+        role: "lsc",
+        count: 10,
+        isEstimate: true,
+        location: "Red dial, top of the right leg.",
+      },
+      { name: "HSC", role: "hsc", count: 4, location: "Black dial, top of the right leg." },
+      {
+        name: "Rebound",
+        role: "lsr",
+        count: 10,
+        isEstimate: true,
+        location: "Blue dial, bottom of the right leg.",
+      },
+    ],
+    behavior: [
+      "Its hydraulic bottom-out cannot be adjusted.",
+      "Rebound is blue and compression red, unlike most brands.",
+      "Rebound is slow: one tester ran it fully open at 85 kg.",
+    ],
+    sourceType: "review",
+    sources: [
+      "https://www.crankyginger.com/post/manitou-mezzer-pro-review",
+      "https://www.mtb-mag.com/en/tested-manitou-mezzer-pro",
+      "https://www.pinkbike.com/news/first-look-manitous-180mm-mezzer-pro-fork-and-mara-pro-shock-garda-trentino-2019.html",
+      "https://www.pressreader.com/australia/mountain-biking-uk/20201124/283527978339019",
+    ],
+  },
+  {
+    id: "MC2 (Mattoc Pro, 2023)",
+    name: "MC2",
+    kind: "fork",
+    years: [2023, null],
+    adjusters: [
+      { name: "LSC", role: "lsc", location: "Red dial, top of the right leg." },
+      { name: "HSC", role: "hsc", location: "Black dial, top of the right leg." },
+      {
+        name: "Rebound",
+        role: "lsr",
+        count: 14,
+        isEstimate: true,
+        location: "Blue dial, bottom of the right leg.",
+      },
+    ],
+    behavior: [],
+    sourceType: "review",
+    sources: [
+      "https://www.pinkbike.com/news/review-manitou-mattoc-pro-reversed-arched-yet-forward-thinking.html",
+    ],
+  },
+  {
+    id: "MC2 (Mattoc Pro, first generation)",
+    name: "MC2",
+    kind: "fork",
+    years: [2014, 2022],
+    adjusters: [
+      { name: "LSC", role: "lsc", count: 4, location: "Red dial, top of the right leg." },
+      { name: "HSC", role: "hsc", count: 6, location: "Black dial, top of the right leg." },
+      { name: "HBO", role: "hbo", location: "Silver dial, top of the right leg." },
+      { name: "Rebound", role: "lsr", location: "Blue dial, bottom of the right leg." },
+    ],
+    behavior: [
+      "HBO stops bottoming without firming the rest of the travel.",
+      "A single rebound click changes a lot.",
+    ],
+    sourceType: "review",
+    sources: [
+      "https://enduro-mtb.com/en/team-tested-the-manitou-mattoc-pro-fork/",
+      "https://www.mtbcult.it/tecnica/eurobike-manitou-mattoc-novita-l-enduro/",
+      "https://mbr.co.uk/?p=322128",
+      "https://www.shockcraft.co.nz/technical-support/setup-suspension/hydraulic-bottom-out",
+    ],
+  },
+  {
+    id: "VTT",
+    name: "VTT",
+    aliases: ["VTT-6P"],
+    kind: "fork",
+    years: [2020, null],
+    adjusters: [
+      {
+        name: "Compression",
+        role: "lsc",
+        count: 5,
+        direction: "from open",
+        locksWhenClosed: true,
+        isEstimate: true,
+        location: "Red dial, top of the right leg.",
+      },
+      { name: "Rebound", role: "lsr", location: "Blue dial, bottom of the right leg." },
+    ],
+    behavior: [],
+    sourceType: "unsourced",
+    sources: [],
+  },
+  {
+    id: "Mara Pro",
+    name: "Mara Pro",
+    kind: "shock",
+    years: [2020, null],
+    adjusters: [
+      { name: "LSC", role: "lsc" },
+      { name: "HSC", role: "hsc" },
+      { name: "Rebound", role: "lsr", location: "Blue dial." },
+      { name: "Climb switch", role: "climbSwitch", positions: ["Party", "Work"] },
+    ],
+    behavior: [
+      "The 2020 shock's negative chamber is sealed: it neither equalises nor takes a pump.",
+    ],
+    sourceType: "review",
+    sources: ["http://www.pressreader.com/australia/mountain-biking-uk/20200414/282664689489226"],
+  },
+  {
+    id: "Mara IPA",
+    name: "Mara IPA",
+    aliases: ["Mara Inline"],
+    kind: "shock",
+    years: [2021, null],
+    adjusters: [
+      { name: "Compression", role: "lsc", positions: ["Party", "2", "3", "Work"] },
+      { name: "Rebound", role: "lsr" },
+    ],
+    behavior: ["Party is open and Work is firm."],
+    sourceType: "manufacturer",
+    sources: ["https://manitoumtb.com.br/produto/amortecedor-manitou-mara/"],
+  },
+];

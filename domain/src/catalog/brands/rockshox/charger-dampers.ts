@@ -1,0 +1,216 @@
+import type { CatalogDamper } from "../../types.ts";
+
+export const CHARGER_DAMPERS: CatalogDamper[] = [
+  {
+    id: "Charger 2 / 2.1 RCT3",
+    name: "Charger 2 RCT3",
+    aliases: ["Charger 2.1 RCT3", "RCT3"],
+    kind: "fork",
+    years: [2018, 2022],
+    adjusters: [
+      { name: "LSC", role: "lsc", count: 20, location: "Dial, top of the right leg." },
+      {
+        name: "Rebound",
+        role: "lsr",
+        count: 19,
+        isEstimate: true,
+        location: "Red dial, bottom of the right leg.",
+      },
+      {
+        name: "Compression lever",
+        role: "climbSwitch",
+        positions: ["Open", "Pedal", "Firm"],
+        location: "Lever, top of the right leg.",
+      },
+    ],
+    behavior: ["Unverified: LSC has no effect unless the lever is at Open."],
+    sourceType: "review",
+    sources: [
+      "https://bike-components.de/blog/en/reviews/review-the-new-rockshox-pike-rct3-debonair-boost-275-suspension-fork",
+      "https://fitfortrails.ch/blog/test-rockshox-pike-ultimate-2020",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Charger 2.1 RC",
+    name: "Charger 2.1 RC",
+    aliases: ["Charger 2 RC"],
+    kind: "fork",
+    years: [2020, 2022],
+    adjusters: [
+      { name: "LSC", role: "lsc", location: "Dial, top of the right leg." },
+      {
+        name: "Rebound",
+        role: "lsr",
+        count: 19,
+        isEstimate: true,
+        location: "Red dial, bottom of the right leg.",
+      },
+    ],
+    behavior: ["Unverified: The Select+ damper, without an HSC dial."],
+    sourceType: "review",
+    sources: [
+      "https://mtb-vco.com/176652-in-test-rockshox-zeb-select",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Charger RCT3",
+    name: "Charger RCT3",
+    aliases: ["Charger 1", "RCT3"],
+    kind: "fork",
+    years: [2014, 2017],
+    adjusters: [
+      {
+        name: "LSC",
+        role: "lsc",
+        count: 12,
+        isEstimate: true,
+        location: "Dial, top of the right leg.",
+      },
+      { name: "Rebound", role: "lsr", count: 20, location: "Red dial, bottom of the right leg." },
+      {
+        name: "Compression lever",
+        role: "climbSwitch",
+        positions: ["Open", "Pedal", "Lock"],
+        location: "Blue lever, top of the right leg.",
+      },
+    ],
+    behavior: ["Unverified: LSC has no effect unless the lever is at Open."],
+    sourceType: "review",
+    sources: [
+      "http://cycleholix.de/2014/05/rockshox-pike-rct3/",
+      "http://www.twentynineinches-de.com/2013/11/11/rock-shox-pike-29er-gabel-zwischenstand/",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Charger RC",
+    name: "Charger RC",
+    kind: "fork",
+    years: [2020, null],
+    adjusters: [
+      {
+        name: "LSC",
+        role: "lsc",
+        count: 5,
+        isEstimate: true,
+        location: "Dial, top of the right leg.",
+      },
+      { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+    ],
+    behavior: [
+      "The Select damper, without an HSC dial.",
+      "Unverified: A single LSC click changes a lot.",
+    ],
+    sourceType: "review",
+    sources: [
+      "https://wildto.com/news/54252.html",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Charger Race Day",
+    name: "Charger Race Day",
+    aliases: ["Race Day"],
+    kind: "fork",
+    years: [2021, 2023],
+    adjusters: [
+      {
+        name: "Rebound",
+        role: "lsr",
+        location: "Dial, bottom of the right leg. Use the removable hex key.",
+      },
+      {
+        name: "Lockout",
+        role: "climbSwitch",
+        positions: ["Open", "Lock"],
+        location: "Lever, top of the right leg.",
+      },
+    ],
+    behavior: [
+      "Low-speed compression is fixed.",
+      "The rebound key pulls out and fits a SIDLuxe too.",
+    ],
+    sourceType: "review",
+    sources: [
+      "https://flowmountainbike.com/tests/2021-rockshox-sid-ultimate-fork-review/",
+      "https://www.pianetamountainbike.it/tecnica/25741-forcelle-e-accessori/60322-rockshox-sid-2021",
+      "https://www.sram.com/en/rockshox/rockshox-technology/sid-family-fork-development",
+      "https://www.pressreader.com/australia/mountain-biking-uk/20210608/283248805852132",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Charger Race Day 2",
+    name: "Charger Race Day 2",
+    aliases: ["Race Day 2"],
+    kind: "fork",
+    years: [2024, null],
+    adjusters: [
+      {
+        name: "Compression",
+        role: "lsc",
+        positions: ["Open", "Pedal", "Lock"],
+        location: "Lever, top of the right leg.",
+      },
+      {
+        name: "Rebound",
+        role: "lsr",
+        location: "Dial, bottom of the right leg. Use the removable hex key.",
+      },
+    ],
+    behavior: ["The 2P has two lever positions and the 3P has three."],
+    sourceType: "manufacturer",
+    sources: [
+      "https://www.sram.com/en/rockshox/rockshox-technology/sid-family-fork-development",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Charger 2 RLC",
+    name: "Charger 2 RLC",
+    kind: "fork",
+    years: [2018, 2020],
+    adjusters: [
+      { name: "LSC", role: "lsc", location: "Dial, top of the right leg." },
+      { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+      {
+        name: "Lockout",
+        role: "climbSwitch",
+        positions: ["Open", "Lock"],
+        location: "Lever, top of the right leg.",
+      },
+    ],
+    behavior: [],
+    sourceType: "review",
+    sources: [
+      "https://www.pinkbike.com/news/review-rockshox-sid-ultimate-carbon.html",
+      "https://mbr.co.uk/reviews/forks/rockshox-sid-charger-world-cup-fork-review",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Charger RL / Charger 2 RL",
+    name: "Charger RL",
+    aliases: ["Charger 2 RL"],
+    kind: "fork",
+    years: [2018, null],
+    adjusters: [
+      { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+      {
+        name: "Lockout",
+        role: "climbSwitch",
+        positions: ["Open", "Lock"],
+        isEstimate: true,
+        location: "Lever, top of the right leg.",
+      },
+    ],
+    behavior: ["The Charger 2 RL's rebound turns by hand, without the Race Day's key."],
+    sourceType: "review",
+    sources: [
+      "https://www.pressreader.com/australia/mountain-biking-uk/20210608/283248805852132",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+];

@@ -1,0 +1,142 @@
+import type { CatalogDamper } from "../../types.ts";
+
+export const ENTRY_LEVEL_FORK_DAMPERS: CatalogDamper[] = [
+  {
+    id: "Rush RC",
+    name: "Rush RC",
+    aliases: ["Rush"],
+    kind: "fork",
+    years: [2023, null],
+    adjusters: [
+      { name: "LSC", role: "lsc", location: "Dial, top of the right leg." },
+      { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+    ],
+    behavior: ["Unverified: It has no HSC dial."],
+    sourceType: "unsourced",
+    sources: [],
+  },
+  {
+    id: "Rush RL",
+    name: "Rush RL",
+    kind: "fork",
+    years: [2022, null],
+    adjusters: [
+      { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+      {
+        name: "Lockout",
+        role: "climbSwitch",
+        positions: ["Open", "Lock"],
+        isEstimate: true,
+        location: "Lever, top of the right leg.",
+      },
+    ],
+    behavior: ["Unverified: The 3P has a Pedal position too."],
+    sourceType: "unsourced",
+    sources: [],
+  },
+  {
+    id: "Isolator RC",
+    name: "Isolator RC",
+    aliases: ["Isolator"],
+    kind: "fork",
+    years: [2025, null],
+    adjusters: [
+      {
+        name: "Compression",
+        role: "lsc",
+        positions: ["Open", "Pedal", "Firm"],
+        isEstimate: true,
+        location: "Lever, top of the right leg.",
+      },
+      { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+    ],
+    behavior: [],
+    sourceType: "unsourced",
+    sources: [],
+  },
+  {
+    id: "Motion Control RC",
+    name: "Motion Control RC",
+    aliases: ["MoCo RC"],
+    kind: "fork",
+    years: [2016, null],
+    adjusters: [
+      {
+        name: "Compression",
+        role: "lsc",
+        count: 5,
+        direction: "from open",
+        locksWhenClosed: true,
+        isEstimate: true,
+        location: "Blue dial, top of the right leg.",
+      },
+      { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+    ],
+    behavior: [
+      "Compression gives low-speed support. Its last click nearly locks the fork and is left out of the range.",
+      "Unverified: Fast successive hits can feel harsh, and more compression makes that worse.",
+    ],
+    sourceType: "review",
+    sources: [
+      "https://mtbcult.it/test/test-rockshox-yari-rc/attachment/cs7a0066-cr2",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "Motion Control RL",
+    name: "Motion Control RL",
+    aliases: ["MoCo", "Motion Control"],
+    kind: "fork",
+    years: [2011, null],
+    adjusters: [
+      {
+        name: "Compression",
+        role: "lsc",
+        positions: ["Open", "¼ closed", "½ closed", "¾ closed", "Lock"],
+        location: "Blue lever, top of the right leg.",
+      },
+      {
+        name: "Rebound",
+        role: "lsr",
+        count: 4,
+        isEstimate: true,
+        location: "Red dial, bottom of the right leg.",
+      },
+    ],
+    behavior: [
+      "Compression firms up steadily until Lock, where the fork still moves slightly.",
+      "Unverified: With a remote it is either open or locked.",
+      "Unverified: Cheaper forks may have only about five rebound positions.",
+    ],
+    sourceType: "review",
+    sources: [
+      "https://forum.bikeradar.com/discussion/12802014/rockshox-motion-control",
+      "https://trailhead.rockshox.com/en/product/28T33952674/tuning/guide",
+    ],
+  },
+  {
+    id: "TurnKey",
+    name: "TurnKey",
+    aliases: ["TK"],
+    kind: "fork",
+    adjusters: [
+      {
+        name: "Rebound",
+        role: "lsr",
+        positions: ["Fast", "¼ closed", "½ closed", "¾ closed", "Slow"],
+        isEstimate: true,
+        location: "Red lever, bottom of the right leg.",
+      },
+      {
+        name: "Lockout",
+        role: "climbSwitch",
+        positions: ["Open", "Lock"],
+        isEstimate: true,
+        location: "Lever, top of the right leg.",
+      },
+    ],
+    behavior: ["Unverified: Compression is either open or locked."],
+    sourceType: "unsourced",
+    sources: [],
+  },
+];

@@ -1,0 +1,122 @@
+import type { CatalogBrand } from "../types.ts";
+
+export const X_FUSION: CatalogBrand = {
+  name: "X-Fusion",
+  aliases: [],
+  models: [
+    {
+      name: "Trace 36 HLR",
+      aliases: ["Trace 36"],
+      kind: "fork",
+      years: [2019, null],
+      travelsMm: [140, 150, 160, 170],
+      damperIds: ["Roughcut HLR"],
+      springTypes: ["air"],
+      maxPressurePsi: 120,
+      sourceType: "transcribed",
+      sources: [
+        "https://www.pinkbike.com/news/review-x-fusion-trace-36-hlr-fork.html",
+        "https://www.xfusionshox.com/upload/files/Air%20%26%20Coil%20Spring%20Rate-v2.pdf",
+      ],
+    },
+    {
+      name: "Trace",
+      kind: "fork",
+      years: [2014, null],
+      travelsMm: [80, 100, 120, 140],
+      damperIds: ["Roughcut HLR", "RL2"],
+      springTypes: ["air"],
+      spacers: [],
+      sourceType: "review",
+      sources: [
+        "https://www.mbr.co.uk/reviews/forks/x-fusion-trace-roughcut-review",
+        "http://rulesofendurance.com/gear/2014/12/19/x-fusion-slide-29",
+      ],
+    },
+    {
+      name: "Sweep",
+      kind: "fork",
+      years: [2014, null],
+      travelsMm: [160],
+      damperIds: ["Roughcut HLR", "RL2"],
+      springTypes: ["air"],
+      sourceType: "review",
+      sources: [
+        "https://bermstyle.com/x-fusion-sweep-rl2-650b-27-5-suspension-fork/",
+        "https://anguriabike.com/recensione-di-un-giro-x-fusion-sweep-2016-con-il-nuovo-ammortizzatore-hlr-roughcut",
+      ],
+    },
+    {
+      name: "O2 Pro RCX",
+      kind: "shock",
+      damperIds: [],
+      springTypes: ["air"],
+      maxPressurePsi: 300,
+      psiPerLb: 0.8,
+      estimatedFields: ["maxPressurePsi"],
+      sourceType: "transcribed",
+      sources: ["https://www.xfusionshox.com/upload/files/2012O2Setupguide1.pdf"],
+    },
+  ],
+  dampers: [
+    {
+      id: "Roughcut HLR",
+      name: "Roughcut HLR",
+      aliases: ["HLR"],
+      kind: "fork",
+      years: [2016, null],
+      adjusters: [
+        { name: "LSC", role: "lsc", count: 16, location: "Dial, top of the right leg." },
+        { name: "HSC", role: "hsc", count: 16, location: "Dial, top of the right leg." },
+        { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+      ],
+      behavior: [],
+      sourceType: "review",
+      sources: [
+        "https://anguriabike.com/recensione-di-un-giro-x-fusion-sweep-2016-con-il-nuovo-ammortizzatore-hlr-roughcut",
+        "https://www.pinkbike.com/news/review-x-fusion-trace-36-hlr-fork.html",
+      ],
+    },
+    {
+      id: "RL2",
+      name: "RL2",
+      kind: "fork",
+      years: [2013, null],
+      adjusters: [
+        { name: "Rebound", role: "lsr", location: "Red dial, bottom of the right leg." },
+        {
+          name: "Lockout",
+          role: "climbSwitch",
+          positions: ["Open", "Lock"],
+          isEstimate: true,
+          location: "Lever, top of the right leg.",
+        },
+      ],
+      behavior: [],
+      sourceType: "review",
+      sources: ["http://rulesofendurance.com/gear/2014/12/19/x-fusion-slide-29"],
+    },
+  ],
+  pressureCharts: [
+    {
+      model: "Trace 36 HLR",
+      interpolation: "linear",
+      inputs: [100, 110, 120, 130, 140, 150, 160, 170, 180, 190, 200, 220],
+      pressuresPsi: [45, 47.5, 50, 52.5, 55, 57.5, 60, 65, 70, 75, 80, 85],
+      sourceType: "transcribed",
+      sources: ["https://www.xfusionshox.com/upload/files/Air%20%26%20Coil%20Spring%20Rate-v2.pdf"],
+    },
+  ],
+  dampingCharts: [
+    {
+      model: "Trace 36 HLR",
+      damperId: "Roughcut HLR",
+      indexedBy: "weightLb",
+      interpolation: "step",
+      inputs: [0],
+      clicks: { lsr: [8] },
+      sourceType: "transcribed",
+      sources: ["https://www.xfusionshox.com/upload/files/Air%20%26%20Coil%20Spring%20Rate-v2.pdf"],
+    },
+  ],
+};

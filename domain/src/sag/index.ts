@@ -1,0 +1,3 @@
+export * from "./correction.ts";
+export * from "./measurements.ts";
+export * from "./targets.ts";
