@@ -41,7 +41,7 @@ export function calculateComponentBaseline(
 ): ComponentBaseline {
   const spring = resolveSpring(component, context, proposedSpringValue);
   const publishedClicks = findPublishedClicks(component, context.riderWeightKg, spring.value);
-  const factorySpacerCount = findFactorySpacerCount(component);
+  const factorySpacers = findFactorySpacerCount(component);
   const sagPercent = getTargetSagPercent(component.kind, context.style);
 
   function calculateValue(adjuster: Adjuster): number {
@@ -49,7 +49,7 @@ export function calculateComponentBaseline(
       return spring.value * calculateSecondaryPressureRatio(component, context.riderWeightKg);
     // A negative chamber starts at the main chamber's pressure.
     if (adjuster.unit === "psi" || adjuster.role === "springRate") return spring.value;
-    if (adjuster.role === "spacers") return factorySpacerCount ?? DEFAULT_SPACER_COUNT;
+    if (adjuster.role === "spacers") return factorySpacers?.count ?? DEFAULT_SPACER_COUNT;
     if (adjuster.role === "preload") return PRELOAD_TURNS;
     return calculateDampingValue(adjuster, publishedClicks.get(adjuster.role), context);
   }
@@ -66,7 +66,7 @@ export function calculateComponentBaseline(
     isEstimate: spring.basis.kind !== "chart",
     basis: spring.basis,
     needsSpacerCount:
-      factorySpacerCount === undefined &&
+      (factorySpacers?.isEstimate ?? true) &&
       component.adjusters.some(({ role }) => role === "spacers"),
   };
 }

@@ -8,9 +8,10 @@ import {
 } from "../catalog/index.ts";
 import type { Adjuster, Component, RidingStyle, Terrain } from "../records/index.ts";
 import { convertToDisplayUnit } from "../units/index.ts";
-import { estimateForkPressurePsi, getWeightRangeLb, readPressurePsi } from "./chart-pressure.ts";
+import { getWeightRangeLb, readPressurePsi } from "./chart-pressure.ts";
 import { clampNumber, createToleranceRange, ESTIMATE_TOLERANCE } from "./ranges.ts";
 import type { BaselineBasis, BaselineContext, SpringTarget } from "./types.ts";
+import { estimateForkPressurePsi } from "./uncharted-fork.ts";
 
 /** Fractions of the chart pressure. The style offsets follow the sag targets. */
 const STYLE_PRESSURE_OFFSETS: Record<RidingStyle, number> = {

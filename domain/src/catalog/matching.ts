@@ -23,10 +23,9 @@ function matchModels(brand: CatalogBrand, details: ComponentDetails): CatalogMod
   // A fork's name may be followed by its damper's. A shock's damper is named after a shock.
   const dampers =
     details.kind === "fork" ? brand.dampers.filter(({ kind }) => kind === "fork") : [];
-  const optionalTokens = [...tokenizeNames([brand]), ...impliedTokens];
+  const optionalTokens = [...tokenizeNames(brand).flat(), ...impliedTokens];
   const damperTokens = dampers
-    .flatMap(listNames)
-    .map(tokenizeText)
+    .flatMap(tokenizeNames)
     .filter((nameTokens) => nameTokens.every((token) => tokens.includes(token)))
     .flat();
 
@@ -66,13 +65,14 @@ function matchDampers(
   brand: CatalogBrand,
   details: ComponentDetails,
   text: string,
-  optionalTokens: string[] = [],
+  model?: CatalogModel,
 ): CatalogDamper[] {
   const tokens = tokenizeText(text);
-  const allOptionalTokens = [...tokenizeNames([brand]), ...optionalTokens];
+  const optionalTokens = (model ? [brand, model] : [brand]).flatMap(tokenizeNames).flat();
   return filterBestMatches(
     brand.dampers.filter(({ kind }) => kind === details.kind),
-    (damper) => scoreNameMatch(damper, tokens, allOptionalTokens),
+    (damper) =>
+      scoreNameMatch(damper, tokens, [...optionalTokens, ...tokenizeNames(damper).flat()]),
   );
 }
 
@@ -93,7 +93,7 @@ function listDamperCandidates(details: ComponentDetails, model?: CatalogModel): 
   if (!brand) return [];
   if (model?.damperIds.length === 1)
     return brand.dampers.filter(({ id }) => model.damperIds.includes(id));
-  return matchDampers(brand, details, details.model, model && tokenizeNames([model]));
+  return matchDampers(brand, details, details.model, model);
 }
 
 /**

@@ -72,14 +72,19 @@ function isSourced(
   model?: CatalogModel,
 ): boolean {
   if (model?.[field] === undefined || model.estimatedFields?.includes(field)) return false;
-  return isInInterval(model.years, details.year);
+  return model.limitsYear
+    ? details.year === model.limitsYear
+    : isInInterval(model.years, details.year);
 }
 
-/** Returns undefined unless a source gives the count for this model, year and travel. */
-export function findFactorySpacerCount(details: ComponentDetails): number | undefined {
+/** `isEstimate` is false only when a source gives the count for this model, year and travel. */
+export function findFactorySpacerCount(
+  details: ComponentDetails,
+): { count: number; isEstimate: boolean } | undefined {
   const model = findCatalogModel(details);
-  if (!isSourced("spacers", details, model)) return undefined;
-  return findSpacerCounts(model, details.travelMm)?.factoryCount;
+  const count = findSpacerCounts(model, details.travelMm)?.factoryCount;
+  if (count === undefined) return undefined;
+  return { count, isEstimate: !isSourced("spacers", details, model) };
 }
 
 function buildAirPressure(details: ComponentDetails, model?: CatalogModel): Adjuster {

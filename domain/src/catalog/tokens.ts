@@ -26,7 +26,8 @@ function splitWords(text: string): string[] {
     .replace(SHOCK_SIZE_PATTERN, " ")
     .replace(/(\d),(\d)/g, "$1.$2")
     .replaceAll("+", " plus ");
-  return normalizedText.match(/\p{L}+|\d+(\.\d+)?/gu) ?? [];
+  // "rc2" is one word, because Charger RC2 and Charger 2 RC are different dampers.
+  return normalizedText.match(/rc2|\p{L}+|\d+(\.\d+)?/gu) ?? [];
 }
 
 /** Removes case, accents, spaces and punctuation: "Rock Shox" and "RockShox" have one key. */
@@ -55,8 +56,13 @@ export function tokenizeText(text: string): string[] {
   });
 }
 
-export function tokenizeNames(rows: NamedRow[]): string[] {
-  return tokenizeText(rows.flatMap(listNames).join(" "));
+const nameTokensCache = new WeakMap<NamedRow, string[][]>();
+
+/** Returns the tokens of the row's name, and of each alias. */
+export function tokenizeNames(row: NamedRow): string[][] {
+  const nameTokens = nameTokensCache.get(row) ?? listNames(row).map(tokenizeText);
+  nameTokensCache.set(row, nameTokens);
+  return nameTokens;
 }
 
 /**
@@ -71,8 +77,7 @@ export function scoreNameMatch(row: NamedRow, tokens: string[], optionalTokens: 
       !optionalTokens.includes(token) &&
       !DIMENSION_PATTERN.test(token),
   );
-  const scores = listNames(row)
-    .map(tokenizeText)
+  const scores = tokenizeNames(row)
     .filter((nameTokens) => nameTokens.every((token) => tokens.includes(token)))
     .filter((nameTokens) => significantTokens.every((token) => nameTokens.includes(token)))
     .map((nameTokens) => nameTokens.length);

@@ -71,6 +71,8 @@ export interface CatalogModel extends Provenance {
   /** Starting pressure per pound of rider weight. A shock without it uses 1. */
   psiPerLb?: number;
   estimatedFields?: ("maxPressurePsi" | "spacers")[];
+  /** When present, maxPressurePsi and spacers are estimates for every other year. */
+  limitsYear?: number;
 }
 
 export interface ChartAxis {

@@ -110,7 +110,6 @@ export const X_FUSION: CatalogBrand = {
   dampingCharts: [
     {
       model: "Trace 36 HLR",
-      damperId: "Roughcut HLR",
       indexedBy: "weightLb",
       interpolation: "step",
       inputs: [0],

@@ -12,6 +12,7 @@ export const SHORT_TRAVEL_FORKS: CatalogModel[] = [
     maxPressurePsi: 140,
     spacers: [{ travelMm: 100, factoryCount: 2, maxCount: 4 }],
     estimatedFields: ["maxPressurePsi"],
+    limitsYear: 2017,
     sourceType: "review",
     sources: [
       "https://brokenspokebike.myshopify.com/blogs/news/review-fox-step-cast-32-fork",

@@ -41,6 +41,7 @@ export const LONG_TRAVEL_FORKS: CatalogModel[] = [
       { travelMm: 180, factoryCount: 0, maxCount: 4 },
       { travelMm: 190, factoryCount: 0, maxCount: 4 },
     ],
+    limitsYear: 2025,
     sourceType: "transcribed",
     sources: [
       "https://www.sram.com/globalassets/document-hierarchy/service-manuals/rockshox/front-suspension/2025-front-suspension-specifications.pdf",
@@ -120,6 +121,7 @@ export const LONG_TRAVEL_FORKS: CatalogModel[] = [
       { travelMm: 190, factoryCount: 0, maxCount: 6 },
       { travelMm: 200, factoryCount: 0, maxCount: 6 },
     ],
+    limitsYear: 2025,
     sourceType: "transcribed",
     sources: [
       "https://anguriabike.com/la-nuova-forcella-rockshox-boxxer-ottiene-steli-da-38-mm-e-molla-pneumatica-a-spirale",

@@ -51,6 +51,7 @@ export const MID_TRAVEL_FORKS: CatalogModel[] = [
       { travelMm: 130, factoryCount: 0, maxCount: 5 },
       { travelMm: 140, factoryCount: 0, maxCount: 5 },
     ],
+    limitsYear: 2025,
     sourceType: "transcribed",
     sources: [
       "https://www.sram.com/globalassets/document-hierarchy/service-manuals/rockshox/front-suspension/2025-front-suspension-specifications.pdf",
@@ -116,6 +117,7 @@ export const MID_TRAVEL_FORKS: CatalogModel[] = [
       { travelMm: 150, factoryCount: 0, maxCount: 5 },
       { travelMm: 160, factoryCount: 0, maxCount: 5 },
     ],
+    limitsYear: 2025,
     sourceType: "transcribed",
     sources: [
       "https://www.fanatikbike.com/blogs/engage/rockshox-lyrik-charger-3-1-review-rockshox-charger-3-compared-to-charger-3-1",

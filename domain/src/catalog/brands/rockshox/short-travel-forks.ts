@@ -15,7 +15,7 @@ export const SHORT_TRAVEL_FORKS: CatalogModel[] = [
       { travelMm: 120, factoryCount: 0, maxCount: 2 },
       { travelMm: 130, factoryCount: 0, maxCount: 2 },
     ],
-    estimatedFields: ["maxPressurePsi", "spacers"],
+    limitsYear: 2025,
     sourceType: "transcribed",
     sources: [
       "https://www.sram.com/globalassets/document-hierarchy/service-manuals/rockshox/front-suspension/2025-front-suspension-specifications.pdf",
@@ -88,6 +88,7 @@ export const SHORT_TRAVEL_FORKS: CatalogModel[] = [
       { travelMm: 110, factoryCount: 1, maxCount: 3 },
       { travelMm: 120, factoryCount: 0, maxCount: 3 },
     ],
+    limitsYear: 2025,
     sourceType: "transcribed",
     sources: [
       "https://www.sram.com/en/rockshox/rockshox-technology/sid-family-fork-development",
@@ -118,6 +119,7 @@ export const SHORT_TRAVEL_FORKS: CatalogModel[] = [
       { travelMm: 100, factoryCount: 0, maxCount: 3 },
       { travelMm: 110, factoryCount: 0, maxCount: 3 },
     ],
+    limitsYear: 2025,
     sourceType: "transcribed",
     sources: [
       "https://www.sram.com/en/rockshox/rockshox-technology/sid-family-fork-development",

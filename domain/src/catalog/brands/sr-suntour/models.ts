@@ -47,6 +47,7 @@ export const MODELS: CatalogModel[] = [
       { travelMm: 170, factoryCount: 3, maxCount: 6 },
       { travelMm: 180, factoryCount: 2, maxCount: 6 },
     ],
+    limitsYear: 2022,
     sourceType: "transcribed",
     sources: [
       "https://anguriabike.com/sr-suntour-durolux-38-si-estende-con-nuovo-telaio-e-ammortizzatore/",
@@ -67,6 +68,7 @@ export const MODELS: CatalogModel[] = [
       { travelMm: 150, factoryCount: 8, maxCount: 10 },
       { travelMm: 160, factoryCount: 7, maxCount: 10 },
     ],
+    limitsYear: 2022,
     sourceType: "transcribed",
     sources: [
       "https://bikerumor.com/2021/05/06/sr-suntour-auron-trail-fork-gets-eq-air-spring-upgrade-for-smoother-quieter-squish",

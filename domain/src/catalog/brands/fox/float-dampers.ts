@@ -1,6 +1,6 @@
 import type { CatalogDamper } from "../../types.ts";
 
-export const SHOCK_DAMPERS: CatalogDamper[] = [
+export const FLOAT_DAMPERS: CatalogDamper[] = [
   {
     id: "Float DPS",
     name: "Float DPS",
@@ -137,28 +137,6 @@ export const SHOCK_DAMPERS: CatalogDamper[] = [
       "https://www.pinkbike.com/news/first-look-foxs-new-float-x-and-dhx-shocks-pond-beaver-2021.html",
       "https://www.scrapsofdarkness.com/2022-fox-float-x-blister-review/",
       "http://www.pressreader.com/australia/mountain-biking-uk/20220413/282686165740931",
-    ],
-  },
-  {
-    id: "DHX",
-    name: "DHX",
-    kind: "shock",
-    years: [2022, null],
-    adjusters: [
-      { name: "LSC", role: "lsc", count: 11, location: "Blue dial on the reservoir." },
-      { name: "Rebound", role: "lsr", count: 11, isEstimate: true, location: "Red dial." },
-      {
-        name: "Climb switch",
-        role: "climbSwitch",
-        positions: ["Open", "Firm"],
-        location: "Blue lever on the reservoir.",
-      },
-    ],
-    behavior: ["The dial is numbered in clicks from closed: smaller is firmer or slower."],
-    sourceType: "review",
-    sources: [
-      "https://www.pinkbike.com/news/first-look-foxs-new-float-x-and-dhx-shocks-pond-beaver-2021.html",
-      "https://www.scrapsofdarkness.com/2022-fox-float-x-blister-review/",
     ],
   },
   {
