@@ -15,6 +15,10 @@ import type {
 } from "../records/index.ts";
 import type { BlockedChange } from "../setup/index.ts";
 
+export const MAX_QUESTION_COUNT = 3;
+export const MAX_CHANGE_COUNT = 2;
+export const NOT_SURE_REPLY = "Not sure";
+
 /** One of the bike's last 10 setups. */
 export interface SetupSummary {
   source: Setup["source"];
@@ -66,4 +70,8 @@ export interface AdviceModel {
   advise: (context: AdviceContext, options: AdviceOptions) => Promise<Advice>;
   /** Returns values before validation. */
   generateBaseline: (context: BaselineContext, options: AdviceOptions) => Promise<SetupValue[]>;
+}
+
+export function countQuestions(messages: readonly TuneMessage[]): number {
+  return messages.filter(({ role }) => role === "assistant").length;
 }

@@ -1,0 +1,4 @@
+export * from "./context.ts";
+export * from "./model.ts";
+export * from "./request-advice.ts";
+export { listCandidateChanges, ruleBasedAdviceModel } from "./rules/rule-based-model.ts";

@@ -1,0 +1,56 @@
+import type { Component, SuspensionKind } from "../../records/index.ts";
+import type { AdviceContext } from "../model.ts";
+import type { Observation, ObservationId } from "./types.ts";
+
+export const ENDS: readonly SuspensionKind[] = ["fork", "shock"];
+
+/** Only the latest observation of each group holds. */
+const EXCLUSIVE_GROUPS: readonly (readonly ObservationId[])[] = [
+  ["sagDeep", "sagCorrect", "sagShallow"],
+  ["travelUnused", "travelNearlyFull", "travelFull"],
+  ["tiresSuspected", "tiresChecked"],
+];
+
+export function findComponent(context: AdviceContext, end: SuspensionKind): Component | undefined {
+  return context.components.find(({ kind }) => kind === end);
+}
+
+export function listInstalledEnds(context: AdviceContext): SuspensionKind[] {
+  return ENDS.filter((end) => findComponent(context, end));
+}
+
+/** Returns the installed ends that the user selected, or every installed end when none of them is. */
+export function listSelectedEnds(context: AdviceContext): SuspensionKind[] {
+  const installedEnds = listInstalledEnds(context);
+  const selectedEnd = installedEnds.find((end) => end === context.end);
+  return selectedEnd ? [selectedEnd] : installedEnds;
+}
+
+/** Returns what holds at `end`, or anywhere on the bike when `end` is null. */
+export function collectConditions(
+  observations: readonly Observation[],
+  end: SuspensionKind | null,
+): Set<ObservationId> {
+  const conditions = new Set<ObservationId>();
+  for (const observation of observations) {
+    if (end && observation.end && observation.end !== end) continue;
+    const exclusiveIds = EXCLUSIVE_GROUPS.find((group) => group.includes(observation.id)) ?? [];
+    for (const id of exclusiveIds) conditions.delete(id);
+    conditions.add(observation.id);
+  }
+  return conditions;
+}
+
+export function hasAny(
+  conditions: ReadonlySet<ObservationId>,
+  ids: readonly ObservationId[] = [],
+): boolean {
+  return ids.some((id) => conditions.has(id));
+}
+
+export function hasAnyCombination(
+  conditions: ReadonlySet<ObservationId>,
+  combinations: readonly (readonly ObservationId[])[] = [],
+): boolean {
+  return combinations.some((ids) => ids.every((id) => conditions.has(id)));
+}

@@ -1,0 +1,54 @@
+import { calculateBaseline } from "../../baseline/index.ts";
+import { isSameAdjuster, type BlockedChange } from "../../setup/index.ts";
+import type { Advice, AdviceContext, AdviceModel, ProposedChange } from "../model.ts";
+import { buildConclusion, toProposedChange } from "./conclusion.ts";
+import { buildDiagnosis } from "./diagnosis.ts";
+import { findNextQuestion } from "./next-question.ts";
+import { listRatedTrials, rankChanges, type RankedChange } from "./ranking.ts";
+import { readConversation } from "./read-conversation.ts";
+import { listSkippedChanges } from "./selection.ts";
+
+function buildAdvice(context: AdviceContext): Advice {
+  const observations = readConversation(context);
+  const trials = listRatedTrials(context);
+  const question = findNextQuestion(context, observations, trials);
+  if (!question) return buildConclusion(context, observations, trials);
+  return {
+    kind: "question",
+    questionId: question.id,
+    text: question.text,
+    quickReplies: question.answers.map(({ label }) => label),
+  };
+}
+
+function rankConversationChanges(context: AdviceContext): RankedChange[][] {
+  return rankChanges(
+    context,
+    buildDiagnosis(context, readConversation(context)),
+    listRatedTrials(context),
+  );
+}
+
+/** Lists the permitted changes for the conversation so far, best first, one for each adjuster. */
+export function listCandidateChanges(context: AdviceContext): ProposedChange[] {
+  return rankConversationChanges(context)
+    .flat()
+    .filter(({ blockingChange }) => !blockingChange)
+    .map(toProposedChange)
+    .filter(
+      (change, index, changes) =>
+        changes.findIndex((other) => isSameAdjuster(other, change)) === index,
+    );
+}
+
+/** Lists the blocked changes that the rules would otherwise have proposed. */
+export function listExcludedChanges(context: AdviceContext): BlockedChange[] {
+  return listSkippedChanges(rankConversationChanges(context));
+}
+
+export const ruleBasedAdviceModel: AdviceModel = {
+  source: "rules",
+  advise: (context) => Promise.resolve(buildAdvice(context)),
+  generateBaseline: (context) =>
+    Promise.resolve(calculateBaseline(context).flatMap(({ values }) => values)),
+};

@@ -1,0 +1,104 @@
+import { compilePhrases } from "../text/phrases.ts";
+import type { Symptom } from "../types.ts";
+import { CORRECT_DEEP_SAG, CORRECT_SHALLOW_SAG } from "./shared-candidates.ts";
+
+export const BUCKING: Symptom = {
+  id: "bucking",
+  end: "shock",
+  phrases: compilePhrases([
+    /buck(s|ed|ing|y|aroo)?\b|catapult|eject|donkey|bronco|dead sailor/,
+    /(back|rear|tail) ~ (flick|kick|pop|spring|fl[iy]|fir(e|ing))\w* (me )?(up|high|over|forward)/,
+    /(back|rear|tail) ~ (overtak|comes? up|over my head)/,
+    /(kick|pitch|throw|launch|send|fling|chuck) ~ (off|on) ~ (jump|lip|take ?off|kicker)/,
+    /(saddle|seat) ~ (smack|hit|slap|kick|whack)\w* (me|my)/,
+  ]),
+  impliedBy: [
+    ["pitchedForward", "jumps"],
+    ["squareEdgeKick", "jumps"],
+  ],
+  questions: ["travel"],
+  candidates: [
+    CORRECT_DEEP_SAG,
+    {
+      type: "firmerSpring",
+      when: ["bottoming", "travelFull"],
+      unless: ["sagShallow", "sagCorrect", "refusesFirmerSpring"],
+      reason:
+        "It runs out of travel on the lip and fires back. A firmer spring keeps it off the stop.",
+      companion: {
+        type: "slowerLsr",
+        stepSize: "minimum",
+        reason: "Slightly slower rebound keeps the firmer spring in check.",
+      },
+    },
+    {
+      type: "slowerHsr",
+      reason: "A lip loads the shock deep, and it’s coming back from there too fast.",
+    },
+    {
+      type: "slowerLsr",
+      reason: "The shock extends too fast as you leave the lip, which lifts the back wheel.",
+    },
+    CORRECT_SHALLOW_SAG,
+    {
+      type: "firmerSpring",
+      reason: "Riding higher on the take-off leaves less travel to spring back from.",
+    },
+  ],
+  expectedFeel: "Feel for a level bike in the air. Start on a small jump you know.",
+};
+
+export const KICKBACK: Symptom = {
+  id: "kickback",
+  phrases: compilePhrases([
+    /top(s|ped|ping)? out|(?<!pedal )kick(s|ed|ing)? ?back/,
+    /(punch|fir(e|ing)|snap|shoot|slam|ping|fl[iy]|jump)\w* (straight |right )?back/,
+    /(spring|com|bounc|return|rebound|extend) ~ (too (fast|quick|hard)|so (fast|quick|hard)|violent)/,
+    /(cl[uoa]nk|knock|thunk|bang|tap) ~ (extend|extension|unweight|(lift|pull) ~ front|leaves the ground)/,
+    /(fork|front|bars) ~ (buck|back (up )?at me|into my (hands|face))/,
+  ]),
+  supersededBy: ["bucking"],
+  questions: ["fault"],
+  candidates: [
+    {
+      type: "lessPreload",
+      when: ["highPreload"],
+      unless: ["sagDeep"],
+      reason:
+        "That much preload slams it into full extension. If sag is then too deep, you need a firmer spring.",
+    },
+    { type: "slowerLsr", reason: "The spring is extending faster than the damper controls it." },
+    {
+      type: "slowerHsr",
+      reason: "This calms the return from deep in the travel, where the spring pushes hardest.",
+    },
+    { type: "lessPreload", reason: "Less preload means less force as it reaches full extension." },
+    { type: "softerSpring", reason: "A softer spring pushes back less hard." },
+  ],
+  expectedFeel: "Feel for a quiet return, with the wheel staying on the ground after a hit.",
+};
+
+export const POGO: Symptom = {
+  id: "pogo",
+  phrases: compilePhrases([
+    /pogo|boing|trampolin|springy|space hopper|kangaroo|oscillat|yo yo|see ?saw|rocking horse/,
+    /bounc(y|ier|iness|es|ing|e)\b(?! off| (\w+ ){0,3}(pedal|sprint|climb))/,
+    /under ?damped|too (lively|poppy)|(not|never) settl\w* (down|after)|ages to settle/,
+    /rebound ~ too (fast|quick)|keeps (on )?(moving|going|bobbing) after/,
+  ]),
+  impliedBy: [
+    ["reboundFast", "feelsWorse"],
+    ["reboundFast", "lowGrip"],
+  ],
+  supersededBy: ["pedalBob"],
+  questions: ["fault"],
+  candidates: [
+    {
+      type: "slowerLsr",
+      reason: "There’s too little rebound damping to settle the spring after a bump.",
+    },
+    { type: "slowerHsr", reason: "This calms the return after bigger hits." },
+    CORRECT_SHALLOW_SAG,
+  ],
+  expectedFeel: "Ride off a kerb: it should compress, come back once and settle.",
+};

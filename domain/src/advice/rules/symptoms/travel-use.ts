@@ -1,0 +1,102 @@
+import { compilePhrases } from "../text/phrases.ts";
+import type { Symptom } from "../types.ts";
+import { CORRECT_DEEP_SAG, CORRECT_SHALLOW_SAG, OPEN_CLIMB_SWITCH } from "./shared-candidates.ts";
+
+export const BOTTOMING: Symptom = {
+  id: "bottoming",
+  phrases: compilePhrases([
+    /bottom(s|ed|ing)\b|(?<!the |top to )bottom\b(?! bracket| of)|bottom outs?\b/,
+    /(hit|find|slam|smash|reach|smack)\w* (the |into the )?(bottom(?! of the (hill|trail|run))|bump ?stop|end stop|bumper|stops?\b)/,
+    /(hit|slam|smash|smack) ~ end of (the |its )?(travel|stroke)/,
+    /(blow|blew|smash|crash|slam|rip|burn|rush|plough|plow|go)\w* (straight |right )?through ~ (travel|stroke)/,
+    /(blows?|blowing|blew) (straight |right )?through(?! the mid)/,
+    /(run|runs|running|ran) out of (travel|stroke|suspension)|max(es|ing) out/,
+    /(gobbl|eat|swallow) ~ (all|whole) ~ travel|too much travel|full travel (too|on (every|small|tiny))/,
+    /(cl[auo]n[kg]|bang|thud|thunk|slam|smack) ~ (drop|land|huck|flat|big hit|g out|jump)/,
+    /(drop|land|huck|hit) ~ (cl[auo]n[kg]|bangs|thud|thunk)|(clanks?|bangs?) out|metal (on|to) metal/,
+    /(no|not enough|more|lacks?) (end stroke )?(ramp|progress)|too linear/,
+  ]),
+  supersededBy: ["packing"],
+  questions: ["fault", "sag", "travel"],
+  candidates: [
+    CORRECT_DEEP_SAG,
+    {
+      type: "firmerSpring",
+      when: ["tooSoft", "highPreload"],
+      unless: ["sagCorrect", "sagShallow", "refusesFirmerSpring"],
+      reason: "It’s soft all the way through, not only at the end, so the spring comes first.",
+    },
+    {
+      type: "moreHbo",
+      when: ["onlyLandings"],
+      reason: "This acts only at the very end of the travel, so the rest feels the same.",
+    },
+    {
+      type: "moreHsc",
+      when: ["fastImpacts"],
+      unless: ["harshness", "travelUnused"],
+      reason:
+        "The damper gives way too easily on fast hits, so each takes more travel than it needs.",
+    },
+    {
+      type: "moreProgression",
+      reason: "This firms up the end of the travel and leaves sag and small bumps alone.",
+    },
+    { type: "moreHbo", reason: "This cushions the very end of the travel and nothing else." },
+    {
+      type: "moreHsc",
+      reason: "More damping takes energy out of a big hit before the travel runs out.",
+    },
+    {
+      type: "firmerSpring",
+      unless: ["travelUnused"],
+      reason: "A firmer spring keeps more travel in reserve.",
+    },
+    {
+      type: "lessHsc",
+      when: ["travelUnused"],
+      unless: ["travelFull"],
+      reason:
+        "With travel left over it isn’t bottoming. That jolt is the damper choking on a fast hit.",
+    },
+  ],
+  expectedFeel:
+    "Feel for a soft catch on landings. Using all the travel on your biggest hit is fine.",
+};
+
+export const UNUSED_TRAVEL: Symptom = {
+  id: "unusedTravel",
+  phrases: compilePhrases([
+    /(not|never|barely|hardly|rarely|struggl\w*) (\w+ ){0,2}(us|get|got|reach|see|achiev)(e|es|ed|ing|s|ting|n)? ~ (travel|stroke)/,
+    /(only|barely) (ever )?(us|get) ~ (half|\d+ (mm )?(of|out of)|\d+ mm)/,
+    /(unused|spare|leftover|wasted|wasting) travel|(nowhere near|short of) (full|bottom)/,
+    /(travel|stanchion|stroke|mm|inch|third|quarter) ~ (unused|untouched|left|to spare|on the table)/,
+    /(travel|stanchion|stroke) (that )?(never|not) (gets? |being )?(used|touched)/,
+    /(not|never) (us|touch|get|see|reach) ~ (last|final) (\d+|inch|bit|third|quarter)/,
+    /o ring (never|not|only|stops)|neither o ring|(use|get) more ~ travel/,
+    /(us(e|es|ing)|only) (about |around )?half/,
+  ]),
+  impliedBy: [["manySpacers", "feelsWorse"]],
+  supersededBy: ["brakeDive", "tooSoft", "wallow", "bottoming"],
+  questions: ["sag"],
+  candidates: [
+    OPEN_CLIMB_SWITCH,
+    CORRECT_SHALLOW_SAG,
+    {
+      type: "lessHsc",
+      when: ["compressionClosed"],
+      reason:
+        "With compression wound in, the damper holds it back on the hits that should use the travel.",
+    },
+    {
+      type: "lessProgression",
+      reason:
+        "The spring ramps up too steeply for you. This frees the end of the travel at the same sag.",
+    },
+    { type: "lessHsc", reason: "Less damping lets big hits go deeper." },
+    { type: "lessHbo", reason: "This frees the very end of the travel." },
+    { type: "softerSpring", reason: "A softer spring uses more travel everywhere." },
+  ],
+  expectedFeel:
+    "Check the O-ring after your biggest hit. On mellow trails, some travel left over is right.",
+};

@@ -1,0 +1,93 @@
+import type { Component, RidingStyle } from "../../../records/index.ts";
+import { calculateSagPercent, getTargetSagPercent } from "../../../sag/index.ts";
+import type { ComponentFactId } from "../types.ts";
+import { compilePhrases, findMentions } from "./phrases.ts";
+
+/** A sag or travel figure in the user's text. */
+interface Measurement {
+  index: number;
+  quantity: "sag" | "travelUsed" | "travelLeft";
+  value: number;
+  unit: "percent" | "mm";
+}
+
+/** Published sag ranges span about this many points either side of the targets. */
+const SAG_RANGE_PERCENT = { fork: 5, shock: 4 };
+const MAX_UNUSED_TRAVEL_PERCENT = 85;
+const MIN_FULL_TRAVEL_PERCENT = 98;
+
+const FIGURE = compilePhrases([
+  /\d+ (ish )?(percent|mm)\b/,
+  /(?<=\bsag (is |at |of |about |around |its ){0,3})\d+\b(?! (psi|bar|click|kg|lb))/,
+]);
+const TOPIC =
+  /\b(?:(?<sag>sag(?:s|ging)?)|us(?:e|es|ed|ing)|o ring|(?<=percent (?:\w+ ){0,2})travel)\b/g;
+const TARGET_PREFIX =
+  /\b(?:should|wants?|recommend\w*|target|says|supposed|meant|aim\w*|instead of|out of|was|from)(?: \w+){0,2} $/;
+const SPECIFICATION_SUFFIX = /^ (?:travel )?(?:fork|shock|stroke|bike|hardtail)\b/;
+const REMAINDER_SUFFIX = /^(?: \w+){0,3} (?:left|unused|untouched|spare)\b/;
+
+/** Returns whether the topic word nearest to the figure, in its sentence, is sag or travel. */
+function findTopic(
+  text: string,
+  startIndex: number,
+  endIndex: number,
+): "sag" | "travel" | undefined {
+  const nearestTopic = [...text.matchAll(TOPIC)]
+    .map((match) => ({
+      isSag: match.groups?.sag !== undefined,
+      separator:
+        match.index < startIndex
+          ? text.slice(match.index + match[0].length, startIndex)
+          : text.slice(endIndex, match.index),
+      isBefore: match.index < startIndex,
+    }))
+    .filter(({ separator, isBefore }) => !(isBefore ? /\n/ : /\n|,| and | but /).test(separator))
+    .sort((left, right) => left.separator.length - right.separator.length)[0];
+  if (!nearestTopic) return undefined;
+  return nearestTopic.isSag ? "sag" : "travel";
+}
+
+/** `text` is the result of `normalizeText`. Targets and specifications are not measurements. */
+export function findMeasurements(text: string): Measurement[] {
+  return findMentions(text, FIGURE).flatMap(({ index, text: figure, status }): Measurement[] => {
+    const prefix = text.slice(0, index);
+    const suffix = text.slice(index + figure.length);
+    const unit = figure.endsWith("mm") ? "mm" : "percent";
+    const topic = findTopic(text, index, index + figure.length);
+    if (!topic || TARGET_PREFIX.test(prefix)) return [];
+    if (unit === "mm" && SPECIFICATION_SUFFIX.test(suffix)) return [];
+
+    const value = Number.parseInt(figure, 10);
+    if (topic === "sag")
+      return status === "present" ? [{ index, quantity: "sag", value, unit }] : [];
+    const isRemainder = REMAINDER_SUFFIX.test(suffix) || /\b(?:last|final) $/.test(prefix);
+    return [{ index, quantity: isRemainder ? "travelLeft" : "travelUsed", value, unit }];
+  });
+}
+
+export function getSagFact(
+  component: Component,
+  sagPercent: number,
+  style: RidingStyle,
+): ComponentFactId {
+  const error = sagPercent - getTargetSagPercent(component.kind, style);
+  if (Math.abs(error) <= SAG_RANGE_PERCENT[component.kind === "shock" ? "shock" : "fork"])
+    return "sagCorrect";
+  return error > 0 ? "sagDeep" : "sagShallow";
+}
+
+/** Returns undefined for millimetres that exceed the travel or stroke, or when that is unknown. */
+export function classifyMeasurement(
+  { quantity, value, unit }: Measurement,
+  component: Component,
+  style: RidingStyle,
+): ComponentFactId | undefined {
+  const percent = unit === "percent" ? value : calculateSagPercent(component, value);
+  if (percent === null || percent > 100) return undefined;
+  if (quantity === "sag") return getSagFact(component, percent, style);
+
+  const usedPercent = quantity === "travelLeft" ? 100 - percent : percent;
+  if (usedPercent <= MAX_UNUSED_TRAVEL_PERCENT) return "travelUnused";
+  return usedPercent >= MIN_FULL_TRAVEL_PERCENT ? "travelFull" : "travelNearlyFull";
+}

@@ -1,0 +1,59 @@
+const NEGATOR = "(?:not|never|no|nor|neither|hardly|barely|rarely|zero|nothing|stopped)";
+const WORD_GAP = String.raw`\w*(?: (?!(?:not|never|no|but)\b)\w+){0,4}? `;
+const PRAISE =
+  "(?:fine|ok|okay|good|great|perfect|lovely|amazing|brilliant|mint|ace|plush|supple|smooth|nice|nicely|sorted|dialled|spot on|happy|loves? it|no problem|not (?:an|a|the) (?:issue|problem))";
+
+const CLAUSE_BOUNDARY = /\n|,|\b(?:but|and|so|because|then|now|yet|though|just|only|when|until)\b/;
+const NEGATION = new RegExp(
+  String.raw`\b(?:${NEGATOR}|rather than|instead of)(?: \w+){0,3}(?: or(?: \w+)?)* $`,
+);
+/** Negators that leave the statement true: "won't stop bottoming". */
+const FALSE_NEGATION =
+  /\b(?:not (?:\w+ ){0,2}(?:stop|fix|cure|rid|why|without|like)|no (?:matter|idea)|(?:not|never) used? to|nothing (?:stops|fixes|helps))\b/;
+const FEAR =
+  /\b(?:not (?:want|wanna|fancy)|rather not|scared|afraid|worried|avoid|risk|in case|hate (?!how|that|the|it))|\bwithout(?: \w+){0,3} $/;
+const PRAISE_BEFORE = new RegExp(
+  String.raw`\b(?:${PRAISE}(?: enough)? (?:on|over|in|through|with|for)(?: \w+){0,2}|(?:soaks|eats|tracks|handles)(?: up)?(?: the)?|i like it|prefer it|used to(?: be)?) $`,
+);
+const PRAISE_AFTER = new RegExp(
+  String.raw`^\w* (?:(?:end|out|stuff|bumps|hits|is|are|was|its|feels?|seems?|all|really|pretty|totally) ){0,3}${PRAISE}\b`,
+);
+
+export interface Mention {
+  index: number;
+  text: string;
+  /** "absent" covers negation ("never bottoms") and praise ("fine on small bumps"). */
+  status: "present" | "absent" | "feared";
+}
+
+/**
+ * Joins patterns for normalized text into one. A pattern matches from the start of a word and may
+ * end inside one. " ~ " stands for the rest of a word and up to four more words that are not negators.
+ */
+export function compilePhrases(patterns: readonly RegExp[]): RegExp {
+  const alternatives = patterns.map(({ source }) => source.replaceAll(" ~ ", WORD_GAP));
+  return new RegExp(String.raw`\b(?:${alternatives.join("|")})`, "gm");
+}
+
+export function isPraised(text: string, startIndex: number, endIndex: number): boolean {
+  return PRAISE_BEFORE.test(text.slice(0, startIndex)) || PRAISE_AFTER.test(text.slice(endIndex));
+}
+
+function getMentionStatus(text: string, startIndex: number, endIndex: number): Mention["status"] {
+  const clausePrefix = text.slice(0, startIndex).split(CLAUSE_BOUNDARY).at(-1) ?? "";
+  if (FALSE_NEGATION.test(clausePrefix)) return "present";
+  if (FEAR.test(clausePrefix)) return "feared";
+  // Negated praise is a complaint: "not great on small bumps".
+  const isNegated = NEGATION.test(clausePrefix);
+  if (isNegated && PRAISE_BEFORE.test(clausePrefix)) return "present";
+  return isNegated || isPraised(text, startIndex, endIndex) ? "absent" : "present";
+}
+
+/** `text` is the result of `normalizeText`, and `phrases` of `compilePhrases`. */
+export function findMentions(text: string, phrases: RegExp): Mention[] {
+  return [...text.matchAll(phrases)].map((match) => ({
+    index: match.index,
+    text: match[0],
+    status: getMentionStatus(text, match.index, match.index + match[0].length),
+  }));
+}
