@@ -101,6 +101,16 @@ describe("damper adjusters", () => {
     expect(findAdjuster("Compression lever", { damper: "FIT4" })?.role).toBe("climbSwitch");
   });
 
+  it.each([
+    ["Float X Performance", ["Rebound", "Climb switch"]],
+    ["Float X Performance Elite", ["LSC", "Rebound", "Climb switch"]],
+    ["Float X2 Performance Elite", ["LSC", "LSR", "Climb switch"]],
+  ])("omits the adjusters that a %s lacks", (model, expectedNames) => {
+    const adjusters = buildAdjusters({ kind: "shock", brand: "FOX", model, year: 2023 });
+
+    expect(adjusters.slice(2).map(({ name }) => name)).toEqual(expectedNames);
+  });
+
   it("gives an unknown damper an estimated rebound dial by default", () => {
     const adjusters = buildAdjusters({ kind: "fork", brand: "Acme", model: "Trail" });
 

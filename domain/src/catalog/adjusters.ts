@@ -1,5 +1,5 @@
 import type { Adjuster } from "../records/index.ts";
-import { findCatalogDamper } from "./matching.ts";
+import { findCatalogDamper, findTrim } from "./matching.ts";
 import { buildSpringAdjusters, SECOND_CHAMBER } from "./spring-adjusters.ts";
 import type { CatalogAdjuster, ComponentDetails } from "./types.ts";
 
@@ -54,7 +54,11 @@ export function buildAdjusters(
 ): Adjuster[] {
   const springAdjusters = buildSpringAdjusters(details);
   const damper = findCatalogDamper(details);
-  if (damper) return [...springAdjusters, ...damper.adjusters.map(buildDamperAdjuster)];
+  if (damper) {
+    const trim = findTrim(details);
+    const rows = damper.adjusters.filter((row) => !trim || !row.excludedTrims?.includes(trim));
+    return [...springAdjusters, ...rows.map(buildDamperAdjuster)];
+  }
 
   const hasSingleChamber = springAdjusters.filter(({ unit }) => unit === "psi").length === 1;
   return [

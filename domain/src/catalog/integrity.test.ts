@@ -72,10 +72,13 @@ describe.each(CATALOG_BRANDS)(
       const details = { kind: model.kind, brand, model: model.name, year: model.years?.[0] };
       const modelDampers = dampers.filter(({ id }) => model.damperIds.includes(id));
 
+      const resolvedDampers = modelDampers.map(({ name, years }) => {
+        const year = Math.max(details.year ?? 0, years?.[0] ?? 0);
+        return findCatalogDamper({ ...details, year, damper: name });
+      });
+
       expect(findCatalogModel(details)).toBe(model);
-      expect(
-        modelDampers.map(({ name }) => findCatalogDamper({ ...details, damper: name })),
-      ).toEqual(modelDampers);
+      expect(resolvedDampers).toEqual(modelDampers);
     });
 
     it.each(models)(

@@ -7,7 +7,7 @@ import {
   tokenizeNames,
   tokenizeText,
 } from "./tokens.ts";
-import type { CatalogBrand, CatalogDamper, CatalogModel, ComponentDetails } from "./types.ts";
+import type { CatalogBrand, CatalogDamper, CatalogModel, ComponentDetails, Trim } from "./types.ts";
 
 function filterBestMatches<Row>(rows: Row[], getScore: (row: Row) => number): Row[] {
   const scores = rows.map(getScore);
@@ -106,4 +106,10 @@ export function findCatalogDamper(details: ComponentDetails): CatalogDamper | un
     model?.damperIds.includes(id) ? 0 : 1,
   );
   return filterByMinimum(dampers, (damper) => calculateYearDistance(damper, details.year))[0];
+}
+
+export function findTrim({ model, damper }: ComponentDetails): Trim | undefined {
+  const tokens = tokenizeText(`${model} ${damper ?? ""}`);
+  if (tokens.includes("elite")) return "Performance Elite";
+  return tokens.includes("performance") ? "Performance" : undefined;
 }

@@ -2,6 +2,9 @@ import type { Adjuster, AdjusterRole, Component, SuspensionKind } from "../recor
 
 export type SpringType = NonNullable<Component["springType"]>;
 
+/** The FOX trim levels below Factory. */
+export type Trim = "Performance" | "Performance Elite";
+
 /** An inclusive range. A null `last` is open-ended. */
 export type Interval = [first: number, last: number | null];
 
@@ -28,6 +31,8 @@ export interface CatalogAdjuster {
   positions?: string[];
   /** The fully closed click is a climbing mode, and is left out of the range. */
   locksWhenClosed?: true;
+  /** The trim levels that are built without this adjuster. */
+  excludedTrims?: Trim[];
   /** A published starting value. */
   initialValue?: number;
   /** The range is recalled, disputed, or only the lower bound that a chart implies. */

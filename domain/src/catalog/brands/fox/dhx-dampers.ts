@@ -90,6 +90,7 @@ export const DHX_DAMPERS: CatalogDamper[] = [
         name: "HSC",
         role: "hsc",
         count: 8,
+        excludedTrims: ["Performance", "Performance Elite"],
         location: "Blue dial on the reservoir. Use a 6 mm hex key.",
       },
       {
@@ -102,6 +103,7 @@ export const DHX_DAMPERS: CatalogDamper[] = [
         name: "HSR",
         role: "hsr",
         count: 8,
+        excludedTrims: ["Performance", "Performance Elite"],
         location: "Red dial on the eyelet opposite the reservoir.",
       },
       {

@@ -12,6 +12,7 @@ export const FLOAT_DAMPERS: CatalogDamper[] = [
         name: "LSC",
         role: "lsc",
         positions: ["1", "2", "3"],
+        excludedTrims: ["Performance"],
         location: "Black dial on the compression lever.",
       },
       {
@@ -48,6 +49,7 @@ export const FLOAT_DAMPERS: CatalogDamper[] = [
         name: "LSC",
         role: "lsc",
         positions: ["1", "2", "3"],
+        excludedTrims: ["Performance"],
         location: "Black dial on the compression lever.",
       },
       {
@@ -86,6 +88,7 @@ export const FLOAT_DAMPERS: CatalogDamper[] = [
         name: "LSC",
         role: "lsc",
         positions: ["1", "2", "3"],
+        excludedTrims: ["Performance"],
         location: "Black dial on the compression lever.",
       },
       {
@@ -118,7 +121,13 @@ export const FLOAT_DAMPERS: CatalogDamper[] = [
     kind: "shock",
     years: [2022, null],
     adjusters: [
-      { name: "LSC", role: "lsc", count: 11, location: "Blue dial on the reservoir." },
+      {
+        name: "LSC",
+        role: "lsc",
+        count: 11,
+        excludedTrims: ["Performance"],
+        location: "Blue dial on the reservoir.",
+      },
       { name: "Rebound", role: "lsr", count: 11, isEstimate: true, location: "Red dial." },
       {
         name: "Climb switch",
@@ -150,6 +159,7 @@ export const FLOAT_DAMPERS: CatalogDamper[] = [
         name: "LSC",
         role: "lsc",
         count: 10,
+        excludedTrims: ["Performance"],
         location: "Dial, centre of the compression lever. Use a 3 mm hex key.",
       },
       {

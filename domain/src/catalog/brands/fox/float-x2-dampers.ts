@@ -69,6 +69,7 @@ export const FLOAT_X2_DAMPERS: CatalogDamper[] = [
         name: "HSC",
         role: "hsc",
         count: 8,
+        excludedTrims: ["Performance", "Performance Elite"],
         location: "Blue dial on the reservoir. Use a 6 mm hex key.",
       },
       {
@@ -82,6 +83,7 @@ export const FLOAT_X2_DAMPERS: CatalogDamper[] = [
         name: "HSR",
         role: "hsr",
         count: 8,
+        excludedTrims: ["Performance", "Performance Elite"],
         location: "Red dial on the eyelet opposite the reservoir.",
       },
       {
