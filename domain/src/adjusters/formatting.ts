@@ -44,7 +44,7 @@ export function formatAdjusterUnit(
     case "turns":
       return `${value === 1 ? "turn" : "turns"} ${origin}`;
     case "positions":
-      return "";
+      return adjuster.role === "springRate" ? "spring" : "";
   }
 }
 
@@ -56,4 +56,9 @@ export function formatAdjusterSetting(
 ): string {
   const unit = formatAdjusterUnit(adjuster, value, pressureUnit);
   return `${formatAdjusterValue(adjuster, value, pressureUnit)} ${unit}`.trim();
+}
+
+/** Prepares a name for the middle of a sentence. An abbreviation such as "HSC" stays as it is. */
+export function lowercaseFirstWord(name: string): string {
+  return name.replace(/^[A-Z](?=[a-z])/, (firstLetter) => firstLetter.toLowerCase());
 }

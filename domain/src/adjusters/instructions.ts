@@ -1,6 +1,6 @@
 import { COMPONENT_KIND_LABELS, type Adjuster, type Component } from "../records/index.ts";
 import { formatCount, formatQuantity, type PressureUnit } from "../units/index.ts";
-import { formatAdjusterSetting, formatAdjusterValue } from "./formatting.ts";
+import { formatAdjusterSetting, formatAdjusterValue, lowercaseFirstWord } from "./formatting.ts";
 import { ADJUSTER_ROLE_DETAILS } from "./roles.ts";
 import { getChangeDirection } from "./values.ts";
 
@@ -35,8 +35,12 @@ function formatPhysicalAction(adjustment: Adjustment, pressureUnit: PressureUnit
       return `${to > from ? "Add" : "Remove"} ${formatCount(amount, "spacer")}`;
     case "lbs/in":
       return `Fit a ${formatAdjusterSetting(adjuster, to, pressureUnit)} spring`;
-    case "positions":
-      return `Move it to ${formatAdjusterValue(adjuster, to, pressureUnit)}`;
+    case "positions": {
+      const positionLabel = formatAdjusterValue(adjuster, to, pressureUnit);
+      return adjuster.role === "springRate"
+        ? `Fit the ${positionLabel} spring`
+        : `Move it to ${positionLabel}`;
+    }
   }
 }
 
@@ -71,7 +75,5 @@ export function formatAdjustmentSummary(
 
   const isNamedByUnit = ["airPressure", "springRate", "spacers"].includes(adjuster.role);
   if (isNamedByUnit) return `${kindLabel} ${fromText} → ${toText}`;
-
-  const isAbbreviation = adjuster.name === adjuster.name.toUpperCase();
-  return `${kindLabel} ${isAbbreviation ? adjuster.name : adjuster.name.toLowerCase()} ${fromText} → ${toText}`;
+  return `${kindLabel} ${lowercaseFirstWord(adjuster.name)} ${fromText} → ${toText}`;
 }

@@ -1,8 +1,21 @@
-import type { User } from "../records/index.ts";
+import { string } from "yup";
+
+import { TEXT_LIMITS, type User } from "../records/index.ts";
 import type { EmptyBody, Endpoint } from "./endpoint.ts";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
+
+const normalizedEmailSchema = string().required().max(TEXT_LIMITS.email).email().matches(/@.+\./);
+
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+/** Ignores case and surrounding spaces. */
+export function isValidEmail(email: string): boolean {
+  return normalizedEmailSchema.isValidSync(normalizeEmail(email));
+}
 
 export interface SignInResponse {
   token: string;

@@ -9,3 +9,6 @@ export interface Endpoint<RequestBody, ResponseBody> {
 
 /** The body of a request or a response that has no fields. */
 export type EmptyBody = Record<string, never>;
+
+/** The server's deadline for a tune or a baseline, which are its slowest requests. */
+export const ADVICE_TIMEOUT_MS = 20_000;

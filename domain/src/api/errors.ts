@@ -46,6 +46,10 @@ export class ApiError extends Error {
     this.code = code;
     this.field = field;
   }
+
+  toJSON(): ApiErrorDetails {
+    return { code: this.code, message: this.message, field: this.field };
+  }
 }
 
 export function hasApiErrorCode(error: unknown, code: ApiErrorCode): boolean {

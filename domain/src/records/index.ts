@@ -4,6 +4,7 @@ export * from "./field-schemas.ts";
 export * from "./integration.ts";
 export * from "./labels.ts";
 export * from "./limits.ts";
+export * from "./record-schemas.ts";
 export * from "./record-types.ts";
 export * from "./ride.ts";
 export * from "./selectors.ts";

@@ -33,3 +33,9 @@ export const hiddenImportSchema = rideSchema
     reason: createEnumSchema(["deleted", "ignored", "duplicate"]),
   });
 export type HiddenImport = InferType<typeof hiddenImportSchema>;
+
+/** Ids are scoped to a user, who has at most one integration for each provider. */
+export const INTEGRATION_IDS: Record<Integration["provider"], string> = {
+  strava: "00000000-0000-4000-8000-000000000001",
+  health: "00000000-0000-4000-8000-000000000002",
+};

@@ -51,3 +51,11 @@ export function formatComponentName(
 export function formatBikeModel(bike: Pick<Bike, "year" | "make" | "model">): string {
   return [bike.year, bike.make, bike.model].filter(Boolean).join(" ");
 }
+
+/** Returns "FOX 38 · GRIP2". A shock's damper is left out, because it repeats the model. */
+export function formatSuspensionName(component: Component): string {
+  return joinDetails([
+    formatComponentName(component),
+    component.kind === "fork" ? component.damper : null,
+  ]);
+}

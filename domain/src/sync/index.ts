@@ -1,2 +1,3 @@
 export * from "./patches.ts";
 export * from "./protocol.ts";
+export * from "./validate-patch.ts";
