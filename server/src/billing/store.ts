@@ -1,0 +1,3 @@
+export interface BillingStore {
+  name: "appStore" | "playStore";
+}

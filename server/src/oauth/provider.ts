@@ -1,0 +1,3 @@
+export interface OAuthProvider {
+  name: "apple" | "google";
+}
