@@ -1,0 +1,20 @@
+import { syncEndpoint } from "@detent/domain/sync";
+
+import type { ApiClient } from "./api-client";
+import type { RecordStore } from "./record-store";
+
+/** Sends every pending mutation and receives every change. It is safe to interrupt and to repeat. */
+export async function runSync(store: RecordStore, api: ApiClient): Promise<void> {
+  do {
+    const mutations = store.outbox.getNextBatch();
+    let page = await api.callEndpoint(syncEndpoint, { cursor: store.cursor, mutations });
+    const { rejections } = page;
+    await store.storePage(page);
+
+    while (page.hasMore) {
+      page = await api.callEndpoint(syncEndpoint, { cursor: store.cursor, mutations: [] });
+      await store.storePage(page);
+    }
+    await store.finishSync(mutations, rejections);
+  } while (store.outbox.pendingMutations.length > 0);
+}

@@ -1,0 +1,5 @@
+export type AuthBrowser = object;
+
+export function createAuthBrowser(): AuthBrowser {
+  return {};
+}

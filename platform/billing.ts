@@ -1,0 +1,5 @@
+export type StoreBilling = object;
+
+export function createStoreBilling(): StoreBilling {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type HealthSource = object;
+
+export function createHealthSource(): HealthSource | null {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type NotificationAdapter = object;
+
+export function createNotificationAdapter(): NotificationAdapter {
+  return {};
+}
