@@ -1,0 +1,3 @@
+export { AppStack as default } from "@/components/shell/app-stack";
+
+export const unstable_settings = { anchor: "index" };

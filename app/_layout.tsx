@@ -1,0 +1,2 @@
+export { ErrorBoundary } from "@/components/shell/error-screen";
+export { RootLayout as default } from "@/components/shell/root-layout";

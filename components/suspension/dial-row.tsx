@@ -1,0 +1,62 @@
+import {
+  formatAdjusterSetting,
+  formatAdjusterTitle,
+  formatAdjusterValue,
+  isRotaryAdjuster,
+} from "@detent/domain/adjusters";
+import type { AdjusterSetting } from "@detent/domain/setup";
+import { useState } from "react";
+import { Pressable, View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { useUser } from "@/hooks/use-records";
+
+import { AdjusterDial } from "./adjuster-dial";
+import { AdjusterSheet } from "./adjuster-sheet";
+
+/** True for what DialRow draws: dials and levers. */
+export function isDialOrLever({ adjuster }: AdjusterSetting): boolean {
+  return (
+    isRotaryAdjuster(adjuster) || (adjuster.unit === "positions" && adjuster.role !== "springRate")
+  );
+}
+
+interface DialRowProps {
+  settings: readonly AdjusterSetting[];
+  dialSize: number;
+}
+
+/** The dials and levers among `settings`. Pressing one explains it. */
+export function DialRow({ settings, dialSize }: DialRowProps) {
+  const { unitsPressure } = useUser();
+  const [explainedSetting, setExplainedSetting] = useState<AdjusterSetting | null>(null);
+  return (
+    <View className="flex-row flex-wrap justify-around gap-y-2">
+      {settings.filter(isDialOrLever).map(({ adjuster, value }) => (
+        <Pressable
+          key={adjuster.name}
+          role="button"
+          aria-label={`${formatAdjusterTitle(adjuster)}, ${formatAdjusterSetting(adjuster, value, unitsPressure)}`}
+          onPress={() => setExplainedSetting({ adjuster, value })}
+          className="items-center active:opacity-70"
+        >
+          {isRotaryAdjuster(adjuster) ? (
+            <AdjusterDial adjuster={adjuster} value={value} size={dialSize} />
+          ) : (
+            <View className="justify-center" style={{ minHeight: dialSize }}>
+              <View className="rounded-full border border-compression bg-compression/15 px-2.5 py-1">
+                <Text variant="label">{formatAdjusterValue(adjuster, value, unitsPressure)}</Text>
+              </View>
+            </View>
+          )}
+          <Text variant="caption" className="px-0.5">
+            {adjuster.name}
+          </Text>
+        </Pressable>
+      ))}
+      {explainedSetting && (
+        <AdjusterSheet setting={explainedSetting} onClose={() => setExplainedSetting(null)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function useDueServiceCount(): number {
+  return 0;
+}
