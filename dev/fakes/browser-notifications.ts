@@ -1,0 +1,5 @@
+import type { NotificationAdapter } from "@/platform/notifications";
+
+export function createBrowserNotifications(): NotificationAdapter {
+  return {};
+}

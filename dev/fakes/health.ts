@@ -1,0 +1,5 @@
+import type { HealthSource } from "@/platform/health";
+
+export function createFakeHealthSource(): HealthSource {
+  return {};
+}

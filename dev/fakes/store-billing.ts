@@ -1,0 +1,5 @@
+import type { StoreBilling } from "@/platform/billing";
+
+export function createFakeStoreBilling(): StoreBilling {
+  return {};
+}

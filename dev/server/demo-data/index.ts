@@ -1,0 +1,3 @@
+import type { AppDependencies } from "@/server/src/dependencies";
+
+export async function seedDemoUser(dependencies: AppDependencies): Promise<void> {}

@@ -1,0 +1,5 @@
+import type { BillingStore } from "@/server/src/billing/store";
+
+export function createFakeBillingStores(): BillingStore[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+export default async function stopServerProcess(): Promise<void> {
+  await globalThis.testServerProcess.stop();
+}

@@ -1,0 +1,17 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+jest.mock("react-native-worklets", () =>
+  jest.requireActual<object>("react-native-worklets/src/mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual<object>("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,
+);
+
+// Queries wait for requests to a real server.
+configure({ asyncUtilTimeout: 15_000 });

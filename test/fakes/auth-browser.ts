@@ -1,0 +1,5 @@
+import type { AuthBrowser } from "@/platform/auth-browser";
+
+export function createFakeAuthBrowser(): AuthBrowser {
+  return {};
+}

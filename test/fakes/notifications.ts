@@ -1,0 +1,5 @@
+import type { NotificationAdapter } from "@/platform/notifications";
+
+export function createFakeNotifications(): NotificationAdapter {
+  return {};
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from "node:crypto";
+
+import type { SignInResponse } from "@detent/domain/api";
+
+import { ApiClient } from "@/data/api-client";
+import { dropDatabase, ensureDatabase } from "@/dev/server/databases";
+import { startDevServer, type DevServer } from "@/dev/server/dev-server";
+import { seedBike } from "@/dev/server/seed-bike";
+import { signInByEmail } from "@/server/src/auth/sign-in";
+import type { AppDependencies } from "@/server/src/dependencies";
+import { writeRecords } from "@/server/src/records/record-writer";
+
+import type { TestUserOptions } from "./test-users";
+
+export interface TestServer extends DevServer {
+  databaseUrl: string;
+  /** A client without a session. */
+  api: ApiClient;
+}
+
+export interface TestUser extends SignInResponse {
+  api: ApiClient;
+}
+
+/** Starts the real app on a loopback port, with a database of its own that `close` drops. */
+export async function startTestServer(
+  overrides: Partial<AppDependencies> = {},
+): Promise<TestServer> {
+  const databaseName = `detent_test_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = await ensureDatabase(databaseName);
+  const server = await startDevServer({ databaseUrl, port: 0, host: "localhost", overrides });
+  return {
+    ...server,
+    databaseUrl,
+    api: new ApiClient({ apiUrl: server.url, fetch }),
+    close: async () => {
+      await server.close();
+      await dropDatabase(databaseName);
+    },
+  };
+}
+
+export function createUserClient(apiUrl: string, token: string): ApiClient {
+  return new ApiClient(
+    { apiUrl, fetch },
+    { token, signal: new AbortController().signal, onUnauthorized: () => undefined },
+  );
+}
+
+export async function createTestUser(
+  server: { url: string; dependencies: Pick<AppDependencies, "database" | "getNow"> },
+  { user: userFields = {}, bikes = [] }: TestUserOptions = {},
+): Promise<TestUser> {
+  const { database, getNow } = server.dependencies;
+  const { token, user, isNewUser } = await signInByEmail(
+    database,
+    userFields.email ?? `${randomUUID()}@example.com`,
+    getNow(),
+  );
+  await writeRecords(database, user.id, async (writer) => {
+    await writer.updateRecord("user", user.id, userFields);
+    for (const bikeRecords of bikes) await seedBike(writer, bikeRecords);
+  });
+  return {
+    token,
+    user: { ...user, ...userFields },
+    isNewUser,
+    api: createUserClient(server.url, token),
+  };
+}
