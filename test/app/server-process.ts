@@ -4,7 +4,7 @@ import { mixed } from "yup";
 
 import { startWorker } from "@/server/src/worker";
 
-import { createTestUser, startTestServer } from "../server/test-server";
+import { seedTestUser, startTestServer } from "../server/test-server";
 import { createTestUserEndpoint, type TestUserOptions } from "../server/test-users";
 
 /** Jest's React Native environment cannot load the server, so the screen tests share this process. */
@@ -13,10 +13,7 @@ async function runServerProcess(): Promise<void> {
   server.router.addPublicEndpoint(
     createTestUserEndpoint,
     mixed<TestUserOptions>().defined(),
-    async ({ body }) => {
-      const { api, ...signInResponse } = await createTestUser(server, body);
-      return signInResponse;
-    },
+    ({ body }) => seedTestUser(server.dependencies, body),
   );
   const worker = await startWorker(server.dependencies);
   console.log(server.url);

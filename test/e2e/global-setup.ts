@@ -28,6 +28,7 @@ export default async function startPreview(): Promise<(() => Promise<void>) | un
     DEV_ENVIRONMENT,
   );
   process.env.E2E_APP_URL = `http://localhost:${METRO_PORT}`;
+  process.env.DEV_DATABASE_NAME = DEV_ENVIRONMENT.DEV_DATABASE_NAME;
   return async () => {
     await preview.stop();
     await dropDatabase(DEV_ENVIRONMENT.DEV_DATABASE_NAME);

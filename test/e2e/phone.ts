@@ -5,6 +5,9 @@ import { onTestFinished } from "vitest";
 
 import type { ThemeName } from "@/constants/tokens";
 
+import type { TestUserOptions } from "../server/test-users";
+import { seedPreviewUser } from "./seed-user";
+
 const SCREENSHOT_DIRECTORY = "test-results/screenshots";
 /** The first page load waits for Metro to build the bundle. */
 const PAGE_LOAD_TIMEOUT_MS = 240_000;
@@ -90,6 +93,11 @@ export class Phone {
     await banner.click();
     await this.pressButton("Sign in");
     await this.page.getByLabel("Garage tab").waitFor({ state: "attached" });
+  }
+
+  /** Signs in to a new account that already has the given fields and bikes. */
+  async signInWithRecords(options: TestUserOptions): Promise<void> {
+    await this.signIn(await seedPreviewUser(options));
   }
 
   async saveScreenshot(name: string): Promise<void> {

@@ -47,24 +47,24 @@ export function createUserClient(apiUrl: string, token: string): ApiClient {
   );
 }
 
-export async function createTestUser(
-  server: { url: string; dependencies: Pick<AppDependencies, "database" | "getNow"> },
-  { user: userFields = {}, bikes = [] }: TestUserOptions = {},
-): Promise<TestUser> {
-  const { database, getNow } = server.dependencies;
-  const { token, user, isNewUser } = await signInByEmail(
-    database,
-    userFields.email ?? `${randomUUID()}@example.com`,
-    getNow(),
-  );
+/** Stores a user with records and a session. */
+export async function seedTestUser(
+  { database, getNow }: Pick<AppDependencies, "database" | "getNow">,
+  { user: userFields = {}, bikes = [] }: TestUserOptions,
+): Promise<SignInResponse> {
+  const email = userFields.email ?? `${randomUUID()}@example.com`;
+  const { token, user, isNewUser } = await signInByEmail(database, email, getNow());
   await writeRecords(database, user.id, async (writer) => {
     await writer.updateRecord("user", user.id, userFields);
     for (const bikeRecords of bikes) await seedBike(writer, bikeRecords);
   });
-  return {
-    token,
-    user: { ...user, ...userFields },
-    isNewUser,
-    api: createUserClient(server.url, token),
-  };
+  return { token, user: { ...user, ...userFields }, isNewUser };
+}
+
+export async function createTestUser(
+  server: DevServer,
+  options: TestUserOptions = {},
+): Promise<TestUser> {
+  const signInResponse = await seedTestUser(server.dependencies, options);
+  return { ...signInResponse, api: createUserClient(server.url, signInResponse.token) };
 }
