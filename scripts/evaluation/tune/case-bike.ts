@@ -16,6 +16,9 @@ import { buildFork, buildShock } from "@/test/builders/suspension";
 
 import { CASE_ADJUSTER_NAMES, type TuneCaseInput } from "./case-schema";
 
+/** These supply the adjusters of a component that the case does not identify. */
+const TYPICAL_FORK = { brand: "FOX", model: "36", year: 2023, damper: "GRIP2" };
+const TYPICAL_SHOCK = { brand: "FOX", model: "Float X", year: 2023, damper: "Four-way" };
 const TYPICAL_DAMPING_ADJUSTERS = ["LSC", "HSC", "LSR", "HSR"];
 const DAMPING_ROLES: readonly AdjusterRole[] = ["lsc", "hsc", "lsr", "hsr", "hbo"];
 
@@ -50,7 +53,12 @@ function buildCaseAdjusters(tuneCase: TuneCaseInput, component: Component): Adju
   const templates = ADJUSTER_TEMPLATES.filter(
     (template) => DAMPING_ROLES.includes(template.role) && isListed(template),
   );
-  const adjusters = buildAdjusters(component, templates);
+  const isIdentified = [component.brand, component.model, component.damper].some(Boolean);
+  const typicalDetails = component.kind === "fork" ? TYPICAL_FORK : TYPICAL_SHOCK;
+  const adjusters = buildAdjusters(
+    isIdentified ? component : { ...component, ...typicalDetails },
+    templates,
+  );
   if (!Array.isArray(listedNames)) return adjusters;
 
   // dampingAdjusters takes precedence over the catalogue's damper.

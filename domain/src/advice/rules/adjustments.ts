@@ -10,7 +10,7 @@ export interface ExplainedAdjustment extends Adjustment {
   reason: string;
 }
 
-function findSetting(context: AdviceContext, component: Component, role: AdjusterRole) {
+export function findSetting(context: AdviceContext, component: Component, role: AdjusterRole) {
   const adjuster = component.adjusters.find((candidate) => candidate.role === role);
   const from = adjuster && findSetupValue(context.currentValues, component.id, adjuster.name);
   return adjuster && from !== undefined ? { component, adjuster, from } : undefined;

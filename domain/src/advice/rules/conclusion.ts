@@ -1,7 +1,7 @@
 import type { Advice, AdviceContext, ProposedChange } from "../model.ts";
 import { CHANGE_TYPES } from "./change-types.ts";
 import { buildDiagnosis, type Diagnosis } from "./diagnosis.ts";
-import { FAULTS } from "./faults.ts";
+import { FAULTS } from "./faults/index.ts";
 import { collectConditions, findComponent, hasAny, hasAnyCombination } from "./observations.ts";
 import { rankChanges, type RankedChange, type RatedTrial } from "./ranking.ts";
 import { selectChanges } from "./selection.ts";

@@ -1,5 +1,6 @@
 import type { SuspensionKind } from "../../records/index.ts";
 import type { AdviceContext } from "../model.ts";
+import { FALLBACK_SYMPTOMS } from "./facts/hints.ts";
 import {
   collectConditions,
   ENDS,
@@ -8,23 +9,20 @@ import {
   listSelectedEnds,
 } from "./observations.ts";
 import { SYMPTOMS } from "./symptoms/index.ts";
-import type { Observation, ObservationId, Symptom, SymptomId } from "./types.ts";
+import type { Observation, ObservationId, Symptom } from "./types.ts";
 
 export interface Diagnosis {
   /** In order of priority, each with the ends that have it. */
   symptoms: { symptom: Symptom; ends: SuspensionKind[] }[];
   /** The facts and symptoms that hold at each end. */
   conditions: Record<SuspensionKind, ReadonlySet<ObservationId>>;
+  /** False when `symptoms` is empty or comes from FALLBACK_SYMPTOMS. */
+  isRecognized: boolean;
 }
 
-/** The symptom that a measurement points to when the text describes none. */
-const FALLBACK_SYMPTOMS: readonly (readonly [ObservationId, SymptomId])[] = [
-  ["sagDeep", "tooSoft"],
-  ["sagShallow", "tooFirm"],
-  ["travelUnused", "unusedTravel"],
-  ["travelFull", "bottoming"],
-  ["highPreload", "tooSoft"],
-];
+function listPossibleSymptoms(end: SuspensionKind): Symptom[] {
+  return SYMPTOMS.filter((symptom) => (symptom.end ?? end) === end);
+}
 
 /** Assigns a symptom to the ends that can have it. Other observations pass through. */
 function assignEnds(
@@ -51,8 +49,8 @@ function resolveConditions(
     observations.filter((observation) => observation.end !== null || selectedEnds.includes(end)),
     end,
   );
-  const impliedSymptoms = SYMPTOMS.filter(
-    (symptom) => (symptom.end ?? end) === end && hasAnyCombination(conditions, symptom.impliedBy),
+  const impliedSymptoms = listPossibleSymptoms(end).filter(({ impliedBy }) =>
+    hasAnyCombination(conditions, impliedBy),
   );
   for (const { id } of impliedSymptoms) conditions.add(id);
 
@@ -70,6 +68,15 @@ function listSymptoms(conditions: Diagnosis["conditions"]): Diagnosis["symptoms"
   })).filter(({ ends }) => ends.length > 0);
 }
 
+function addFallbackSymptom(conditions: Set<ObservationId>, end: SuspensionKind): void {
+  const fallback = FALLBACK_SYMPTOMS.find(
+    ({ facts, id }) =>
+      hasAnyCombination(conditions, [facts]) &&
+      listPossibleSymptoms(end).some((symptom) => symptom.id === id),
+  );
+  if (fallback) conditions.add(fallback.id);
+}
+
 export function buildDiagnosis(
   context: AdviceContext,
   observations: readonly Observation[],
@@ -83,11 +90,7 @@ export function buildDiagnosis(
     shock: resolveConditions(assignedObservations, "shock", selectedEnds),
   };
 
-  if (listSymptoms(conditions).length === 0) {
-    for (const end of selectedEnds) {
-      const fallback = FALLBACK_SYMPTOMS.find(([factId]) => conditions[end].has(factId));
-      if (fallback) conditions[end].add(fallback[1]);
-    }
-  }
-  return { symptoms: listSymptoms(conditions), conditions };
+  const isRecognized = listSymptoms(conditions).length > 0;
+  if (!isRecognized) for (const end of selectedEnds) addFallbackSymptom(conditions[end], end);
+  return { symptoms: listSymptoms(conditions), conditions, isRecognized };
 }

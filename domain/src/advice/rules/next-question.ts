@@ -18,19 +18,19 @@ function listQuestionTopics(
   const symptomText = context.messages[0]?.text ?? "";
   const initialObservations = readText(context, symptomText);
   const initialConditions = collectConditions(initialObservations, null);
-  const isUnrecognized = buildDiagnosis(context, initialObservations).symptoms.length === 0;
+  const { isRecognized } = buildDiagnosis(context, initialObservations);
   const mayDescribeFault =
     initialConditions.has("recentOnset") ||
     symptomText.split(/\s+/).length > MAX_SIMPLE_SYMPTOM_WORD_COUNT;
 
   const topics: QuestionTopic[] = [];
   if (initialConditions.has("tiresSuspected")) topics.push("tires");
-  if (isUnrecognized) topics.push("symptom");
-  if (isUnrecognized || mayDescribeFault) topics.push("fault");
+  if (!isRecognized) topics.push("symptom");
+  if (!isRecognized || mayDescribeFault) topics.push("fault");
 
-  const { symptoms } = buildDiagnosis(context, observations);
-  if (symptoms.length === 0) return [...topics, "sag", "travel"];
-  return [...topics, ...symptoms.flatMap(({ symptom }) => symptom.questions)];
+  const diagnosis = buildDiagnosis(context, observations);
+  if (!diagnosis.isRecognized) return [...topics, "sag", "travel"];
+  return [...topics, ...diagnosis.symptoms.flatMap(({ symptom }) => symptom.questions)];
 }
 
 /** Reduces a conclusion to its kind, adjusters and directions, which is what a question must change. */

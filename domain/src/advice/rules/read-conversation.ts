@@ -1,11 +1,15 @@
 import type { SuspensionKind } from "../../records/index.ts";
 import { NOT_SURE_REPLY, type AdviceContext } from "../model.ts";
-import { BIKE_FACTS, COMPONENT_FACTS } from "./facts.ts";
-import { FAULTS } from "./faults.ts";
-import { findComponent, listInstalledEnds, listSelectedEnds } from "./observations.ts";
+import { BIKE_FACTS } from "./facts/bike.ts";
+import { FEEL_FACTS } from "./facts/feel.ts";
+import { HINT_FACTS } from "./facts/hints.ts";
+import { SETTING_FACTS } from "./facts/settings.ts";
+import { FAULTS } from "./faults/index.ts";
+import { findComponent, listSelectedEnds } from "./observations.ts";
 import { listQuestions, type Question } from "./questions.ts";
+import { readSetup } from "./read-setup.ts";
 import { SYMPTOMS } from "./symptoms/index.ts";
-import { classifyMeasurement, findMeasurements, getSagFact } from "./text/measurements.ts";
+import { classifyMeasurement, findMeasurements } from "./text/measurements.ts";
 import { findNamedEnd } from "./text/named-end.ts";
 import { normalizeText } from "./text/normalize-text.ts";
 import { findMentions, type Mention } from "./text/phrases.ts";
@@ -13,10 +17,10 @@ import type { Observation, ObservationId } from "./types.ts";
 
 const UNCERTAIN_REPLY = /\b(?:not (?:sure|know|checked|measured)|no (?:idea|clue)|dunno|idk)\b/;
 
-/** What a symptom tells the rules when the user denies it or only fears it. */
+/** What a phrase tells the rules when the user denies it or only fears it. */
 const INDIRECT_FACTS: Record<"absent" | "feared", Partial<Record<ObservationId, ObservationId>>> = {
-  absent: { bottoming: "neverBottoms" },
-  feared: { bottoming: "needsSupport", brakeDive: "needsSupport" },
+  absent: { bottoming: "neverBottoms", smallBumps: "needsComfort" },
+  feared: { bottoming: "needsSupport", brakeDive: "needsSupport", harshness: "needsComfort" },
 };
 
 function getObservationId(id: ObservationId, { status }: Mention): ObservationId | undefined {
@@ -34,7 +38,13 @@ export function readText(
 ): Observation[] {
   const text = normalizeText(userText);
   const observations: Observation[] = [];
-  for (const { id, phrases } of [...SYMPTOMS, ...COMPONENT_FACTS, ...FAULTS]) {
+  for (const { id, phrases } of [
+    ...SYMPTOMS,
+    ...FEEL_FACTS,
+    ...SETTING_FACTS,
+    ...HINT_FACTS,
+    ...FAULTS,
+  ]) {
     for (const mention of findMentions(text, phrases)) {
       const observationId = getObservationId(id, mention);
       if (!observationId) continue;
@@ -84,17 +94,7 @@ function readReply(context: AdviceContext, question: Question, reply: string): O
   ];
 }
 
-function readMeasuredSag(context: AdviceContext): Observation[] {
-  return listInstalledEnds(context).flatMap((end) => {
-    const component = findComponent(context, end);
-    const measured = context.measuredSag.find(({ componentId }) => componentId === component?.id);
-    return component && measured
-      ? [{ id: getSagFact(component, measured.sagPercent, context.style), end }]
-      : [];
-  });
-}
-
-/** Returns what the log and the user's messages say, oldest first. */
+/** Returns what the setup and the user's messages say, oldest first. */
 export function readConversation(context: AdviceContext): Observation[] {
   const questions = listQuestions(context);
   const statedObservations = context.messages.flatMap(({ role, text }, index) => {
@@ -102,5 +102,5 @@ export function readConversation(context: AdviceContext): Observation[] {
     const question = questions.find(({ id }) => id === context.messages[index - 1]?.questionId);
     return question ? readReply(context, question, text) : readText(context, text);
   });
-  return [...readMeasuredSag(context), ...statedObservations];
+  return [...readSetup(context), ...statedObservations];
 }

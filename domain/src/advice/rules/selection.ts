@@ -1,16 +1,18 @@
 import type { BlockedChange } from "../../setup/index.ts";
 import type { RankedChange } from "./ranking.ts";
 
-/** Finds the best change for a second symptom, unless `first` also treats that symptom. */
+/** Finds the best change for a second symptom, unless one of its two best uses the adjuster of `first`. */
 function findSecondSymptomChange(
   first: RankedChange,
   ranking: readonly RankedChange[] = [],
 ): RankedChange | undefined {
-  const sharesAdjuster = ranking.some(
-    ({ adjustment }) =>
-      adjustment.component === first.adjustment.component &&
-      adjustment.adjuster === first.adjustment.adjuster,
-  );
+  const sharesAdjuster = ranking
+    .slice(0, 2)
+    .some(
+      ({ adjustment }) =>
+        adjustment.component === first.adjustment.component &&
+        adjustment.adjuster === first.adjustment.adjuster,
+    );
   const [second] = ranking;
   // A main chamber cannot change without its second chamber, which would be a third change.
   const needsCompanion = second?.companion?.adjuster.role === "secondaryPressure";

@@ -24,8 +24,8 @@ export type SymptomId =
   | "soreHands"
   | "tooFirm";
 
-/** Something stated about the fork or the shock that is not a symptom by itself. */
-export type ComponentFactId =
+/** Something stated that is not a symptom by itself. */
+export type FactId =
   | "sagDeep"
   | "sagCorrect"
   | "sagShallow"
@@ -34,12 +34,16 @@ export type ComponentFactId =
   | "travelFull"
   | "neverBottoms"
   | "harshness"
+  | "givesWay"
   | "smallBumps"
   | "bigHits"
   | "repeatedHits"
   | "fastImpacts"
   | "onlyLandings"
   | "needsSupport"
+  | "needsComfort"
+  | "softSpringLikely"
+  | "firmSpringLikely"
   | "refusesSofterSpring"
   | "refusesFirmerSpring"
   | "springReduced"
@@ -50,11 +54,25 @@ export type ComponentFactId =
   | "reboundSlow"
   | "reboundFast"
   | "compressionOpen"
-  | "compressionClosed";
-
-/** Something stated about the whole bike or the ride. */
-export type BikeFactId =
-  "jumps" | "feelsWorse" | "recentOnset" | "serviceOverdue" | "tiresSuspected" | "tiresChecked";
+  | "compressionClosed"
+  | "jumps"
+  | "braking"
+  | "cornering"
+  | "pedaling"
+  | "feelsWorse"
+  | "recentOnset"
+  | "serviceOverdue"
+  | "tiresSuspected"
+  | "tiresChecked"
+  | "settingsUnchanged"
+  | "hotWeather"
+  | "rises"
+  | "oscillates"
+  | "sinks"
+  | "jolts"
+  | "resists"
+  | "strokeEnd"
+  | "bumps";
 
 export type FaultId =
   | "stuckDown"
@@ -65,18 +83,34 @@ export type FaultId =
   | "creak"
   | "play"
   | "knock"
-  | "clunk"
+  | "noise"
   | "noDamping"
   | "squelch"
   | "friction"
+  | "wornPart"
   | "suddenChange";
 
-export type ObservationId = SymptomId | ComponentFactId | BikeFactId | FaultId;
+export type ObservationId = SymptomId | FactId | FaultId;
 
 export interface Observation {
   id: ObservationId;
   /** Null when the user named no end, or both. */
   end: SuspensionKind | null;
+}
+
+export interface Fact {
+  id: FactId;
+  phrases: RegExp;
+}
+
+export interface Fault {
+  id: FaultId;
+  phrases: RegExp;
+  /** Sets of observations that together amount to the fault. */
+  impliedBy?: readonly (readonly ObservationId[])[];
+  /** Observations that explain the same words without a fault. */
+  unless?: readonly ObservationId[];
+  recommendation: string;
 }
 
 export type ChangeTypeId =

@@ -12,6 +12,8 @@ export const FRONT_WASHOUT: Symptom = {
     /(run|push|drift|go)\w* wide|(los[eit]\w*|light (at|on)|not (weight|trust|load)) the front/,
     /(no|zero|lacks?|more|not enough) front (end |wheel |tyre )?(grip|traction|bite)/,
     /front ~ (not|no) (grip|bite|hold) ~ (corner|turn)/,
+    /(go|goes|going|carry|carries) straight on|not (want to )?turn in|wheelies? (on|up|when)/,
+    /not keep the front (wheel )?(down|planted)|front ~ (comes? up|off the ground) ~ climb/,
   ]),
   supersededBy: ["kickback", "pogo", "packing"],
   questions: ["travel", "sag", "tires"],
@@ -19,6 +21,12 @@ export const FRONT_WASHOUT: Symptom = {
     { ...CORRECT_DEEP_SAG, end: "shock" },
     { ...CORRECT_SHALLOW_SAG, end: "fork" },
     { ...CORRECT_DEEP_SAG, end: "fork", unless: ["travelUnused", "unusedTravel"] },
+    {
+      type: "lessLsc",
+      end: "fork",
+      when: ["compressionClosed"],
+      reason: "With compression wound in, the front tyre can’t follow the ground.",
+    },
     {
       type: "moreProgression",
       end: "shock",
@@ -70,8 +78,9 @@ export const PITCHED_FORWARD: Symptom = {
   otherEndSymptom: "bucking",
   phrases: compilePhrases([
     /(pitch|throw|thrown|tip|push|pull|chuck|send|fling)\w* (me |my weight )?(too far )?(forward|over the front|onto (the|my))/,
-    /otb|over the (handle ?)?bars|endo\b|stink ?bug|nose (heavy|down|first|div|drop)|front heavy/,
+    /otb|over the (handle ?)?bars|endo(s|ed|d|ing)?\b|stink ?bug|nose (heavy|down|first|div|drop)|front heavy/,
     /too much weight on (my|the) (hands|front)|land\w* (on the )?front wheel/,
+    /out the front door|over the front|front ~ too low|weight ~ too far forward/,
   ]),
   supersededBy: ["brakeDive"],
   questions: ["pitchTerrain", "sag"],
@@ -108,6 +117,9 @@ export const LOW_GRIP: Symptom = {
     /(bounc|glanc|knock)\w* (me )?off|nervous|twitchy|(not|never) (hold (a|its|my) line|track)/,
     /(no|zero|poor|less|more|lacks?|los[eit]\w*|struggl\w* for|breaks?|brakes) (of |rear )?(grip|traction)/,
     /(steps?|stepping|slides?|spins?|spinning) out|wheel ?spin/,
+    /skid|squirrel|(not|never) (stay|stick) ~ ground|all over the (place|shop|trail)|danc(es|ing)/,
+    /(not|never) (grip|hook up|dig in)|tracks? (badly|poorly)/,
+    /los\w* contact|(rear|back) ~ (drift|slid|slip|breaks? (away|loose))/,
   ]),
   supersededBy: [
     "packing",

@@ -11,12 +11,15 @@ export const BUCKING: Symptom = {
     /(back|rear|tail) ~ (overtak|comes? up|over my head)/,
     /(kick|pitch|throw|launch|send|fling|chuck) ~ (off|on) ~ (jump|lip|take ?off|kicker)/,
     /(saddle|seat) ~ (smack|hit|slap|kick|whack)\w* (me|my)/,
+    /(back|rear|tail) ~ (pass me|past me|higher than|lifts|goes (up|high)|in the air|flip)/,
+    /front wheel first|land\w* (on the |on my )?nose|rotat\w* (me )?forward|lawn dart/,
   ]),
   impliedBy: [
     ["pitchedForward", "jumps"],
     ["squareEdgeKick", "jumps"],
+    ["kickback", "jumps"],
   ],
-  questions: ["travel"],
+  questions: ["travel", "sag"],
   candidates: [
     CORRECT_DEEP_SAG,
     {
@@ -56,6 +59,10 @@ export const KICKBACK: Symptom = {
     /(spring|com|bounc|return|rebound|extend) ~ (too (fast|quick|hard)|so (fast|quick|hard)|violent)/,
     /(cl[uoa]nk|knock|thunk|bang|tap) ~ (extend|extension|unweight|(lift|pull) ~ front|leaves the ground)/,
     /(fork|front|bars) ~ (buck|back (up )?at me|into my (hands|face))/,
+    /(spit|shoot|fir(e|ing)|launch|throw|spring|rocket)\w* (me |straight |right )?(back )?up\b|diving board|springboard/,
+    /(kick|launch|bounc|throw|lift|pop)\w* (me )?(right )?(off|out of) (the|my) (saddle|seat)/,
+    /(rip|tear|yank|push|blow|bounc)\w* (my )?hands off|recoil/,
+    /(shov|push|punch|throw|fir(e|ing))\w* (me|my \w+|the bars) back|back at me|(fork|shock|its) (is )?too (quick|fast)/,
   ]),
   supersededBy: ["bucking"],
   questions: ["fault"],
@@ -81,16 +88,18 @@ export const KICKBACK: Symptom = {
 export const POGO: Symptom = {
   id: "pogo",
   phrases: compilePhrases([
-    /pogo|boing|trampolin|springy|space hopper|kangaroo|oscillat|yo yo|see ?saw|rocking horse/,
+    /pogo|boing|trampolin|springy|space hopper|kangaroo|oscillat|yo yo/,
     /bounc(y|ier|iness|es|ing|e)\b(?! off| (\w+ ){0,3}(pedal|sprint|climb))/,
     /under ?damped|too (lively|poppy)|(not|never) settl\w* (down|after)|ages to settle/,
     /rebound ~ too (fast|quick)|keeps (on )?(moving|going|bobbing) after/,
+    /(?<!bunny )hop(s|ping) (about|around|over|all)|basketball|(rubber|beach) ball|jack in the box/,
+    /(com\w* back|returns?|rebounds) (way |much )?(quicker|faster) than|second bounce/,
+    /(not|never) settle\b(?! into)|keeps (on )?(wobbl|rock|nodd)/,
   ]),
   impliedBy: [
     ["reboundFast", "feelsWorse"],
     ["reboundFast", "lowGrip"],
   ],
-  supersededBy: ["pedalBob"],
   questions: ["fault"],
   candidates: [
     {

@@ -84,6 +84,8 @@ export const TOO_FIRM: Symptom = {
     /(want|need|make|like) ~ (softer|plusher|smoother|more comfort)|soften/,
     /(hardly|barely) (moves|compresses|budges)|spring ~ too (heavy|strong)/,
     /(sit|rid|feel)\w* (too |really |very )(high|tall)/,
+    /(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b|set up for ~ heavier/,
+    /takes ~ (hit|whack|drop) (before|to)|(not|never) (move|compress|budge)\b(?! at all)/,
   ]),
   impliedBy: [["harshness"], ["springRaised", "feelsWorse"]],
   supersededBy: [
@@ -99,6 +101,8 @@ export const TOO_FIRM: Symptom = {
     "brakeDive",
     "wallow",
     "tooSoft",
+    "pogo",
+    "noPop",
   ],
   questions: ["sag", "travel"],
   candidates: [

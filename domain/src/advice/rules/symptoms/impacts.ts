@@ -12,14 +12,15 @@ export const BIG_HIT_HARSHNESS: Symptom = {
   id: "bigHitHarshness",
   phrases: compilePhrases([
     /spik(e|es|ed|ing|y|ey)\b|chok(e|es|ing)\b|hydraulic lock|hydro ?lock|locks up (on|over|in)/,
-    /(hit|like|into)\w* a (brick )?wall|ramps? (up )?(too|so|really)|too progressive/,
+    /(hit|like|into)\w* a (\w+ )?(wall|block)|ramps? (up )?(too|so|really)|too progressive/,
   ]),
   impliedBy: [
     ["harshness", "bigHits"],
+
     ["soreHands", "bigHits"],
   ],
   supersededBy: ["packing", "bottoming", "coldWeather", "squareEdgeKick", "kickback"],
-  questions: ["travel"],
+  questions: ["travel", "sag"],
   candidates: [
     OPEN_CLIMB_SWITCH,
     CORRECT_DEEP_SAG,
@@ -64,9 +65,10 @@ export const SQUARE_EDGE_KICK: Symptom = {
   phrases: compilePhrases([
     /kick(s|ed|ing|y)\b(?! back| in\b)/,
     /(hang|hung|hook)\w* up|(snag|catch|stall) ~ (square|edge|root|rock|ledge)/,
+    /(hook|snag|hang)(s|ing|ging)? on|dragging an anchor|square wheel/,
   ]),
   supersededBy: ["packing", "bucking", "bottoming", "pedalStrikes", "pogo", "kickback"],
-  questions: ["hitSequence"],
+  questions: ["hitSequence", "sag"],
   candidates: [
     OPEN_CLIMB_SWITCH,
     CORRECT_DEEP_SAG,

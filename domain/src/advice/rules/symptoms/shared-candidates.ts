@@ -16,12 +16,20 @@ export const CORRECT_DEEP_SAG: CandidateChange = {
   },
 };
 
+export const KEEP_BOTTOMING_RESISTANCE: CandidateChange = {
+  type: "moreProgression",
+  when: ["needsSupport"],
+  unless: ["travelUnused", "unusedTravel", "neverBottoms", "manySpacers"],
+  reason: "More ramp at the end stops the softer spring from running through its travel.",
+};
+
 export const CORRECT_SHALLOW_SAG: CandidateChange = {
   type: "softerSpring",
   when: ["sagShallow"],
   unless: ["bottoming", "refusesSofterSpring"],
   stepSize: "maximum",
   reason: "With so little sag the spring is too firm for you. Fix that before anything else.",
+  companion: KEEP_BOTTOMING_RESISTANCE,
 };
 
 export const OPEN_CLIMB_SWITCH: CandidateChange = {
@@ -37,7 +45,13 @@ export const HARSHNESS_CAUSES: readonly CandidateChange[] = [
   {
     type: "lessLsc",
     when: ["compressionClosed"],
+    unless: ["bigHits"],
     reason: "With compression wound in, the damper passes bumps on instead of absorbing them.",
+  },
+  {
+    type: "lessHsc",
+    when: ["compressionClosed"],
+    reason: "With compression wound in, the damper can’t open for a fast hit.",
   },
   {
     type: "fasterLsr",
@@ -45,10 +59,3 @@ export const HARSHNESS_CAUSES: readonly CandidateChange[] = [
     reason: "Rebound that slow keeps it down in the firm part of its travel.",
   },
 ];
-
-export const KEEP_BOTTOMING_RESISTANCE: CandidateChange = {
-  type: "moreProgression",
-  when: ["needsSupport"],
-  unless: ["travelUnused", "unusedTravel", "neverBottoms", "manySpacers"],
-  reason: "More ramp at the end stops the softer spring from running through its travel.",
-};

@@ -7,12 +7,16 @@ export const BRAKE_DIVE: Symptom = {
   end: "fork",
   otherEndSymptom: "wallow",
   phrases: compilePhrases([
-    /(?<!nose )div(e|es|ed|ing|ey|y)\b|dove\b|nose div ~ (brak|steep|anchors)/,
+    /(?<!nose )div(e|es|ed|ing|ey|y)\b(?! board)|dove\b|nose div ~ (brak|steep|anchors)/,
     /(fold|collaps|disappear|vanish|sink|dip|plung|duck|drop|compress|squash|travel) ~ (brakes?\b|braking(?! bumps)|anchors)/,
     /(brakes?|braking|anchors)\b ~ (fold|collaps|disappear|sink|dip|plung|eats|uses)/,
     /(fork|front) ~ (fold|collaps|plung|tuck|sank|caves|buckl)/,
     /(low|deep|sink) ~ (on|in|down) (the )?steep/,
   ]),
+  impliedBy: [
+    ["braking", "givesWay"],
+    ["braking", "tooSoft"],
+  ],
   questions: ["sag"],
   candidates: [
     CORRECT_DEEP_SAG,
@@ -49,7 +53,14 @@ export const WALLOW: Symptom = {
     /(no|zero|lacks?|lacking|more|not (enough|much)|poor|little) (of |any |in )?(mid ?stroke |mid )?(support|platform)/,
     /(no|through the|soft|weak|lacks?) mid ?(stroke|travel)|nothing to push (against|off|on)/,
     /(collaps|fold|sink|squash|squish|fall|mush|gives? way) ~ (berm|corner|turn|compression|g out|pump|middle)/,
+    /(nothing|hole|hollow|dead|falls?) (in|through) the mid|trap ?door|mid ?stroke ~ (soft|weak|lack|missing|non ?existent|vague)/,
   ]),
+  impliedBy: [
+    ["cornering", "givesWay"],
+    ["cornering", "tooSoft"],
+    ["pedaling", "givesWay"],
+    ["pedaling", "tooSoft"],
+  ],
   questions: ["sag", "travel"],
   candidates: [
     CORRECT_DEEP_SAG,
@@ -83,11 +94,13 @@ export const WALLOW: Symptom = {
 export const TOO_SOFT: Symptom = {
   id: "tooSoft",
   phrases: compilePhrases([
-    /soft\b(?! (tyre|ground|dirt|soil|compound))|squish|squidg|mush|spong|soggy|saggy|marshmallow|under ?sprung/,
+    /soft\b(?! (tyre|ground|dirt|soil|compound|(at|off) the top))|squish|squidg|mush|spong|soggy|saggy|marshmallow|under ?sprung/,
     /(feels?|seems?|way|much|got) softer|softer than|spring ~ too (light|weak)/,
     /sink(s|ing)\b|sagging|(sit|rid)\w* (\w+ ){0,2}(low|lower|deep|deeper)\b/,
-    /(firm|stiffen) (it|them|things|the \w+) up|(want|need|make) ~ (firmer|stiffer)/,
+    /(firm|stiffen) (it|them|things|the \w+) up|(want|need|make) ~ (firmer|stiffer)|want it (stiff|firm|hard)/,
     /(gained|put on) ~ (weight|kg|lb|kilo|pounds|stone)|heav(y|ier) (pack|backpack)|bike ?packing|luggage/,
+    /(kids?|child|baby|shotgun) seat|low ?rider|slammed\b|noodl|pillow|blancmange|jelly/,
+    /like ~ flat (rear |back |front )?tyre/,
   ]),
   impliedBy: [["springReduced", "feelsWorse"]],
   supersededBy: ["packing"],
@@ -100,55 +113,4 @@ export const TOO_SOFT: Symptom = {
   ],
   expectedFeel:
     "Feel for a bike that rides higher and steers more precisely. Check your sag again.",
-};
-
-export const PEDAL_BOB: Symptom = {
-  id: "pedalBob",
-  phrases: compilePhrases([
-    /bob(s|bing|by|bed)?\b(?! after)|inefficient|pedals (badly|like)/,
-    /(bounc|mov|pump|squat|nod|rock|pogo|up and down) ~ (pedalling|i pedal|pedal stroke|sprint|out of the saddle)/,
-    /(bounc|pogo|up and down) ~ climb/,
-    /(sap|wast|rob|suck|eat|soak|los[ei]) ~ (power|watts|effort|my energy)/,
-  ]),
-  questions: ["sag"],
-  candidates: [
-    CORRECT_DEEP_SAG,
-    {
-      type: "closeClimbSwitch",
-      reason:
-        "The lever is made for this: it steadies the climbs and costs nothing on the way down.",
-    },
-    {
-      type: "moreLsc",
-      reason: "Pedalling moves the suspension slowly, and this is the damping that resists it.",
-    },
-    {
-      type: "firmerSpring",
-      reason: "Riding higher in the travel makes most bikes pedal more firmly.",
-    },
-    { type: "slowerLsr", reason: "A slower return stops it bouncing in time with your legs." },
-  ],
-  expectedFeel: "Watch it on a smooth climb: it should move less with each pedal stroke.",
-};
-
-export const PEDAL_STRIKES: Symptom = {
-  id: "pedalStrikes",
-  end: "shock",
-  otherEndSymptom: "tooSoft",
-  phrases: compilePhrases([
-    /(pedal|crank|rock) ?strik/,
-    /(pedals|cranks?|chainring|bash ?guard|bottom bracket|bb|motor) ~ (hit|clip|catch|smack|scrap|strik|smash|drag|clout|low)/,
-    /(hit|clip|catch|smack|scrap|strik|smash|bash|clout|bang|whack)\w* (my |the |a )?(pedal|crank|chainring)/,
-  ]),
-  questions: ["fault", "sag"],
-  candidates: [
-    CORRECT_DEEP_SAG,
-    {
-      type: "firmerSpring",
-      reason: "A firmer spring lifts the bottom bracket, and your pedals with it.",
-    },
-    { type: "moreLsc", reason: "This stops the back sinking as you put the power down." },
-    { type: "firmerSpring", end: "fork", reason: "A fork that rides low also lowers the pedals." },
-  ],
-  expectedFeel: "Feel for more clearance on the rocky climb where you usually clip a pedal.",
 };

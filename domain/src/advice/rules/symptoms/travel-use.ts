@@ -15,16 +15,23 @@ export const BOTTOMING: Symptom = {
     /(cl[auo]n[kg]|bang|thud|thunk|slam|smack) ~ (drop|land|huck|flat|big hit|g out|jump)/,
     /(drop|land|huck|hit) ~ (cl[auo]n[kg]|bangs|thud|thunk)|(clanks?|bangs?) out|metal (on|to) metal/,
     /(no|not enough|more|lacks?) (end stroke )?(ramp|progress)|too linear/,
+    /(no|zero) (travel|suspension|stroke) left|nothing (left|in reserve)|tyre ~ (hits|buzz\w*|rubs) ~ (seat|saddle|frame|crown)/,
+    /(too easy|too easily|so easy) to (use|get|reach)|hard stop|slams? (shut|home|down)/,
+    /more ~ (in reserve|end stroke|bottom out)|hits? the end\b|(finds?|reach\w*) the end of/,
   ]),
+  impliedBy: [
+    ["givesWay", "bigHits"],
+    ["givesWay", "travelFull"],
+  ],
   supersededBy: ["packing"],
   questions: ["fault", "sag", "travel"],
   candidates: [
     CORRECT_DEEP_SAG,
     {
       type: "firmerSpring",
-      when: ["tooSoft", "highPreload"],
+      when: ["tooSoft", "highPreload", "softSpringLikely"],
       unless: ["sagCorrect", "sagShallow", "refusesFirmerSpring"],
-      reason: "It’s soft all the way through, not only at the end, so the spring comes first.",
+      reason: "It sounds too soft all the way through, so the spring comes first.",
     },
     {
       type: "moreHbo",
@@ -37,6 +44,21 @@ export const BOTTOMING: Symptom = {
       unless: ["harshness", "travelUnused"],
       reason:
         "The damper gives way too easily on fast hits, so each takes more travel than it needs.",
+    },
+    {
+      type: "firmerSpring",
+      unless: [
+        "sagCorrect",
+        "travelUnused",
+        "needsComfort",
+        "fewSpacers",
+        "springRaised",
+        "harshness",
+        "smallBumpHarshness",
+        "soreHands",
+      ],
+      reason:
+        "Too much sag is the usual cause, so start with the spring and measure your sag afterwards.",
     },
     {
       type: "moreProgression",
@@ -70,11 +92,13 @@ export const UNUSED_TRAVEL: Symptom = {
     /(not|never|barely|hardly|rarely|struggl\w*) (\w+ ){0,2}(us|get|got|reach|see|achiev)(e|es|ed|ing|s|ting|n)? ~ (travel|stroke)/,
     /(only|barely) (ever )?(us|get) ~ (half|\d+ (mm )?(of|out of)|\d+ mm)/,
     /(unused|spare|leftover|wasted|wasting) travel|(nowhere near|short of) (full|bottom)/,
-    /(travel|stanchion|stroke|mm|inch|third|quarter) ~ (unused|untouched|left|to spare|on the table)/,
+    /(?<!no )(travel|stanchion|stroke|mm|cm|inch|third|quarter) ~ (unused|untouched|left|to spare|on the table)/,
     /(travel|stanchion|stroke) (that )?(never|not) (gets? |being )?(used|touched)/,
     /(not|never) (us|touch|get|see|reach) ~ (last|final) (\d+|inch|bit|third|quarter)/,
     /o ring (never|not|only|stops)|neither o ring|(use|get) more ~ travel/,
     /(us(e|es|ing)|only) (about |around )?half/,
+    /(not|never) (\w+ ){0,2}(past|beyond|more than) (half|\d+)|not (make|get) it (to )?bottom/,
+    /(last|final) (\d+|inch|third|quarter|bit) ~ (never|not|unreachable|impossible)|clean stanchion/,
   ]),
   impliedBy: [["manySpacers", "feelsWorse"]],
   supersededBy: ["brakeDive", "tooSoft", "wallow", "bottoming"],
@@ -82,6 +106,19 @@ export const UNUSED_TRAVEL: Symptom = {
   candidates: [
     OPEN_CLIMB_SWITCH,
     CORRECT_SHALLOW_SAG,
+    {
+      type: "softerSpring",
+      unless: [
+        "sagCorrect",
+        "needsSupport",
+        "needsComfort",
+        "manySpacers",
+        "springReduced",
+        "compressionClosed",
+      ],
+      reason:
+        "Too little sag is the usual cause, so start with the spring and measure your sag afterwards.",
+    },
     {
       type: "lessHsc",
       when: ["compressionClosed"],

@@ -1,6 +1,6 @@
 import type { Component, RidingStyle } from "../../../records/index.ts";
 import { calculateSagPercent, getTargetSagPercent } from "../../../sag/index.ts";
-import type { ComponentFactId } from "../types.ts";
+import type { FactId } from "../types.ts";
 import { compilePhrases, findMentions } from "./phrases.ts";
 
 /** A sag or travel figure in the user's text. */
@@ -66,11 +66,7 @@ export function findMeasurements(text: string): Measurement[] {
   });
 }
 
-export function getSagFact(
-  component: Component,
-  sagPercent: number,
-  style: RidingStyle,
-): ComponentFactId {
+export function getSagFact(component: Component, sagPercent: number, style: RidingStyle): FactId {
   const error = sagPercent - getTargetSagPercent(component.kind, style);
   if (Math.abs(error) <= SAG_RANGE_PERCENT[component.kind === "shock" ? "shock" : "fork"])
     return "sagCorrect";
@@ -82,7 +78,7 @@ export function classifyMeasurement(
   { quantity, value, unit }: Measurement,
   component: Component,
   style: RidingStyle,
-): ComponentFactId | undefined {
+): FactId | undefined {
   const percent = unit === "percent" ? value : calculateSagPercent(component, value);
   if (percent === null || percent > 100) return undefined;
   if (quantity === "sag") return getSagFact(component, percent, style);

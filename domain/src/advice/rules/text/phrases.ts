@@ -9,12 +9,17 @@ const NEGATION = new RegExp(
 );
 /** Negators that leave the statement true: "won't stop bottoming". */
 const FALSE_NEGATION =
-  /\b(?:not (?:\w+ ){0,2}(?:stop|fix|cure|rid|why|without|like)|no (?:matter|idea)|(?:not|never) used? to|nothing (?:stops|fixes|helps))\b/;
+  /\b(?:not (?:\w+ ){0,3}(?:stop|fix|cure|rid|why|without)|not like|no (?:matter|idea)|(?:not|never) used? to|nothing (?:stops|fixes|helps))\b/;
 const FEAR =
   /\b(?:not (?:want|wanna|fancy)|rather not|scared|afraid|worried|avoid|risk|in case|hate (?!how|that|the|it))|\bwithout(?: \w+){0,3} $/;
+/** "Added air to stop it bottoming" reports a solved problem, but "how to stop it bottoming" does not. */
+const PURPOSE =
+  /(?<!\b(?:how|want|need|try|trying|like|way|do|change|adjust|tips) )\bto (?:stop|prevent|fix|cure)(?: \w+){0,3} $/;
 const PRAISE_BEFORE = new RegExp(
-  String.raw`\b(?:${PRAISE}(?: enough)? (?:on|over|in|through|with|for)(?: \w+){0,2}|(?:soaks|eats|tracks|handles)(?: up)?(?: the)?|i like it|prefer it|used to(?: be)?) $`,
+  String.raw`\b(?:${PRAISE}(?: enough)? (?:on|over|in|at|through|with|for)(?: \w+){0,2}|(?:soaks|eats|tracks|handles)(?: up)?(?: the)?|used to(?: be)?) $`,
 );
+const PREFERENCE =
+  /\b(?:i like|want|prefer|run|keep) (?:it|them|things|(?:the|my) \w+)(?: (?:really|quite|fairly|a bit))? $/;
 const PRAISE_AFTER = new RegExp(
   String.raw`^\w* (?:(?:end|out|stuff|bumps|hits|is|are|was|its|feels?|seems?|all|really|pretty|totally) ){0,3}${PRAISE}\b`,
 );
@@ -22,7 +27,7 @@ const PRAISE_AFTER = new RegExp(
 export interface Mention {
   index: number;
   text: string;
-  /** "absent" covers negation ("never bottoms") and praise ("fine on small bumps"). */
+  /** "absent" covers negation ("never bottoms"), praise ("fine on chatter") and taste ("I like it firm"). */
   status: "present" | "absent" | "feared";
 }
 
@@ -35,18 +40,26 @@ export function compilePhrases(patterns: readonly RegExp[]): RegExp {
   return new RegExp(String.raw`\b(?:${alternatives.join("|")})`, "gm");
 }
 
+function getClausePrefix(text: string, index: number): string {
+  return text.slice(0, index).split(CLAUSE_BOUNDARY).at(-1) ?? "";
+}
+
 export function isPraised(text: string, startIndex: number, endIndex: number): boolean {
-  return PRAISE_BEFORE.test(text.slice(0, startIndex)) || PRAISE_AFTER.test(text.slice(endIndex));
+  return (
+    PRAISE_BEFORE.test(getClausePrefix(text, startIndex)) || PRAISE_AFTER.test(text.slice(endIndex))
+  );
 }
 
 function getMentionStatus(text: string, startIndex: number, endIndex: number): Mention["status"] {
-  const clausePrefix = text.slice(0, startIndex).split(CLAUSE_BOUNDARY).at(-1) ?? "";
+  const clausePrefix = getClausePrefix(text, startIndex);
   if (FALSE_NEGATION.test(clausePrefix)) return "present";
-  if (FEAR.test(clausePrefix)) return "feared";
+  if (FEAR.test(clausePrefix) || PURPOSE.test(clausePrefix)) return "feared";
   // Negated praise is a complaint: "not great on small bumps".
   const isNegated = NEGATION.test(clausePrefix);
   if (isNegated && PRAISE_BEFORE.test(clausePrefix)) return "present";
-  return isNegated || isPraised(text, startIndex, endIndex) ? "absent" : "present";
+  return isNegated || PREFERENCE.test(clausePrefix) || isPraised(text, startIndex, endIndex)
+    ? "absent"
+    : "present";
 }
 
 /** `text` is the result of `normalizeText`, and `phrases` of `compilePhrases`. */

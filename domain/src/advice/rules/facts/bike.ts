@@ -1,0 +1,79 @@
+import { compilePhrases } from "../text/phrases.ts";
+import type { Fact } from "../types.ts";
+
+/** Facts about the ride or the whole bike, which hold at both ends. */
+export const BIKE_FACTS: readonly Fact[] = [
+  {
+    id: "jumps",
+    phrases: compilePhrases([/jump|lips?\b|take ?off|kicker|table ?top|tables|doubles|in the air/]),
+  },
+  {
+    id: "braking",
+    phrases: compilePhrases([
+      /brak(e|es|ing)\b(?! bumps)|anchors|steep(?!\w* (\w+ )?climb)|chute|roll ?(in|down)s?\b|switchback|rock roll/,
+    ]),
+  },
+  {
+    id: "cornering",
+    phrases: compilePhrases([
+      /berm|corner|turns\b|g outs?\b|compressions|rollers|pump ?track|jump face/,
+    ]),
+  },
+  {
+    id: "pedaling",
+    phrases: compilePhrases([
+      /pedalling|i pedal|pedal stroke|climb|uphill|sprint|out of the saddle|cranking|tarmac/,
+      /(each|every) (stroke|turn of)|spin\w* (up|along)|seated|on the road/,
+      /(stomp|stamp|push|mash|stand)\w* (on )?the pedals|power down|accelerat/,
+    ]),
+  },
+  {
+    id: "feelsWorse",
+    phrases: compilePhrases([
+      /(got|gets|made it|even|now|feels|the) worse/,
+      /now ~ (wrong|worse|horrible|awful|terrible|weird|rubbish)/,
+    ]),
+  },
+  {
+    id: "recentOnset",
+    phrases: compilePhrases([
+      /sudden|started|lately|recently|any ?more|used to|out of nowhere|(last|past) (few|couple)/,
+      /(has|its|have) (gone|got|gotten|become|turned)|was (fine|great|perfect) (until|last|before|yesterday)/,
+    ]),
+  },
+  {
+    id: "settingsUnchanged",
+    phrases: compilePhrases([
+      /nothing (has |else )?changed|not (changed|touched) (anything|a thing)|changed nothing/,
+      /same (settings|pressure|psi|setup)|(settings|pressure) ~ (the same|unchanged)/,
+    ]),
+  },
+  {
+    id: "hotWeather",
+    phrases: compilePhrases([/heat|hot\b|scorch|[3-4]\d (c|degrees)\b/]),
+  },
+  {
+    id: "serviceOverdue",
+    phrases: compilePhrases([
+      /(never|not) (been |had (a |it |them )?)?servic|no service|overdue|years? (since|without) ~ service/,
+      /([4-9]|1\d|four|five|six|seven|eight|ten) (yr|year)s? old (fork|shock|bike|pike|fox|rockshox)/,
+      /never (been )?(opened|rebuilt|apart|touched)|original (oil|seals)|last servic ~ (years|yrs)/,
+    ]),
+  },
+  {
+    id: "tiresSuspected",
+    phrases: compilePhrases([
+      /tyre (are |is |feel |feels |were |was )?(rock |too |really |very |pretty )(hard|soft|low|high)/,
+      /pumped (up )?(everything|(the |my |both )?tyre)/,
+      /tyre ~ (3[2-9]|[4-6]\d) psi|(3[2-9]|[4-6]\d) psi ~ tyre/,
+      /tyre ~ (squirm|fold|roll(s|ing)? (off|over))|burp|rim (strike|ding)|ding\w* (the|my) rim|sidewall/,
+    ]),
+  },
+  {
+    id: "tiresChecked",
+    phrases: compilePhrases([
+      /tyre (pressure )?(are |is )?(fine|ok|good|right|normal|checked|not)/,
+      /(checked|air out( of)?) (the |my )?tyre/,
+    ]),
+  },
+];

@@ -1,0 +1,112 @@
+import { compilePhrases } from "../text/phrases.ts";
+import type { Fact } from "../types.ts";
+
+/** How the fork or the shock moves, and on what. */
+export const FEEL_FACTS: readonly Fact[] = [
+  {
+    id: "sagCorrect",
+    phrases: compilePhrases([
+      /sags? ((is|are|was|all|seems|looks|about|set) )*(right|correct|fine|ok|good|perfect)/,
+      /sag ~ (spot on|bang on|on the money|in range|dialled|dialed|checks out|to spec|by the book)/,
+      /(correct|right|recommended|proper) sag/,
+    ]),
+  },
+  {
+    id: "sagDeep",
+    phrases: compilePhrases([
+      /(too much|loads of|lots of|tons of|excess\w*|deep|massive) sag/,
+      /sag ~ (too (much|deep|far)|loads|a lot|half|deep)/,
+      /(sink|squat|drop|eat|use|sag|half) ~ (when|as|second|moment) i (sit|get|hop|climb) on/,
+      /(sitting|getting|standing) on ~ (eats|uses|takes|sinks)/,
+      /(half|most|through) ~ just (from |by )?(sitting|sat|standing|getting on)/,
+      /(sag|sink|sit|squat) ~ (half ?way|past half)|not get (the )?sag (down|under|below)/,
+    ]),
+  },
+  {
+    id: "sagShallow",
+    phrases: compilePhrases([
+      /(too little|not enough|(hardly|barely|not get) (any|enough)|no|zero|very little) sag/,
+      /sag ~ (too little|shallow)/,
+      /(hardly|barely|not)( even)? (sags|sinks?|settles? into)\b/,
+      /(hardly|barely|not) (move|compress|budge|sag) ~ (under me|my weight|i (sit|get) on)/,
+    ]),
+  },
+  {
+    id: "travelFull",
+    phrases: compilePhrases([
+      /(us(e|es|ed|ing)|get|gets|getting) (up )?(all ~ travel|full travel)/,
+      /us(e|es|ed|ing) (the lot|everything|it all|all of it|every (last )?(mm|millimet|bit|inch))/,
+      /ring ~ (off the (end|shaft|shock)|(at|to) the (very )?(top|end|crown))/,
+    ]),
+  },
+  {
+    id: "harshness",
+    phrases: compilePhrases([
+      /harsh|jarring|jars\b|brutal|punishing|unforgiving|uncomfortable|bone ?shak|jolt/,
+      /stiff\b|stiffens|firms up|hardens|wooden|plank|brick|concrete|jackhammer|pneumatic drill/,
+      /(too|rock|feels?|felt|goes|gets|really|very|so|bit) (hard|firm|solid|rough|rigid)\b/,
+      /like (a|riding a) (hardtail|rigid)/,
+      /(beat|batter|shak|rattl|hammer)\w* (me|my|the)|(beaten|beat) up|battered|fillings/,
+      /(not|never|no) (\w+ ){0,2}(plush|supple|smooth|sensitiv|complian|absorb|soak|give\b)/,
+      /(poor|bad|terrible|rubbish|awful|garbage|crap|lacks?) (on |over )?(the )?(small|little)/,
+      /(feet|ankles|legs|calves) ~ (hurt|ache|sore|killing|blown off|bounced off)/,
+      /(feet|foot) ~ off the pedals|teeth|eyeballs|blurr|spine|kidneys|pummel|pounding|a beating/,
+      /(beat|knock|kick|shak)\w* the \w+ out of|refus\w* to (move|budge|compress)|like a (rock|board|rod)/,
+      /(hard|firm|solid) as\b|(rough|firm|hard) (ride|over)\b|(may|might) as well be ~ (rigid|locked|hardtail)/,
+      /no suspension at all|like its locked|not (great|good|happy|nice) (on|over) (the )?(small|little)/,
+    ]),
+  },
+  {
+    id: "givesWay",
+    phrases: compilePhrases([
+      /gives? (way|up|in)\b|caves|collaps|fold(s|ing|ed)\b|sank|sunk|crumpl|buckl|melts|disappear|vanish/,
+      /(drops?|falls?|squash\w*|compress\w*|goes|sits) (right |straight |way )?(down|away|through|too (far|much|easily))/,
+      /(uses?|using|eats?|eating|takes) (up )?(most|loads|too much|so much|everything|nearly all)/,
+      /not (hold|stay|stand)\w* (me |itself )?up/,
+      /(half|most|all) (of )?(the|my) (fork|travel|stroke) (is |has )?(gone|goes|used)/,
+      /(takes|uses|eats|lose) (up )?half/,
+    ]),
+  },
+  {
+    id: "smallBumps",
+    phrases: compilePhrases([
+      /(small|little|tiny|light|fine)(er)? (\w+ )?(bump|stuff|hit|root|rock|stone|chop|ripple)/,
+      /gravel|pebble|washboard|fire ?road|cobble|high frequency|off the top|initial (stroke|travel)/,
+      /trail (buzz|noise)|ripple|corrugat|braking bumps|minor (bump|stuff)/,
+    ]),
+  },
+  {
+    id: "bigHits",
+    phrases: compilePhrases([
+      /(big|bigger|large|larger|hard|sharp|fast|heavy|speed) (\w+ )?(hit|impact|rock|root|stuff|bump|edge)/,
+      /square edge|ledge|rock garden|chunk|landing|drops\b|(?<=at |high )speed\b|faster i go/,
+      /step downs?|huck|pothole|boulder|baby ?heads|slabs?\b|(bigger|harder) (the|i) (hit|push|ride)/,
+    ]),
+  },
+  {
+    id: "repeatedHits",
+    phrases: compilePhrases([
+      /(repeated|successive|consecutive|multiple|rapid|later|continuous) (\w+ )?(hit|bump|root|impact|step|ones)/,
+      /in a row|in (quick )?succession|back to back|one after (another|the other)/,
+      /(series|string|run|sequence|flight) of (\w+ )?(hit|bump|root|rock|step|stair)/,
+      /(with|after) (each|every) (hit|one)|by the (third|fourth|3 rd|4 th|last)/,
+      /after (a few|several|the first( few| couple)?) (hit|bump|root|one)/,
+      /(set|row|bunch|sections?|long) (of )?(steps|stairs|hits|roots|whoops)|staircase/,
+      /(second|third|fourth|2 nd|3 rd|next) (hit|one|bump|root|step)|starts (out |off )?(ok|fine|good|plush)/,
+      /thick and fast|close together|closely spaced|rapid fire|machine gun|whoops|stutter/,
+    ]),
+  },
+  {
+    id: "fastImpacts",
+    phrases: compilePhrases([
+      /rock garden|(each|every) hit|(fast|high speed) (\w+ )?(hit|rock|impact|chunk)/,
+    ]),
+  },
+  {
+    id: "onlyLandings",
+    phrases: compilePhrases([
+      /to flat|flat landing|huck|overshoot|cas(e|ed|ing) (a|the)/,
+      /only ~ (landing|drop|biggest|big hit)/,
+    ]),
+  },
+];

@@ -1,0 +1,90 @@
+import { compilePhrases } from "../text/phrases.ts";
+import type { Fault } from "../types.ts";
+
+export const FAILURES: readonly Fault[] = [
+  {
+    id: "stuckDown",
+    phrases: compilePhrases([
+      /(?<!like its |feels )(stuck|sucked|sucks|sucking) ~ (down|compressed|squashed|half|short|(in|into) (its|the) travel)/,
+      /(not|never|no longer) (fully extend|extend (fully|all))/,
+      /(not|never|no longer) (return|go|com|extend|get) ~ full (length|height|extension)/,
+      /(compressed|squashed|short|down|sunk|travel) ~ (nobody on|unloaded|unweighted|me off|in the stand)/,
+      /(compressed|squashed|short|down|sunk|travel) ~ no (one|weight|rider) on/,
+      /(lost|missing) ~ (mm|inch) ~ travel|shrunk|shorter than (it|before)/,
+      /only (show|ha[sv]|got) ~ (stanchion|shaft)|(stanchion|shaft|travel) (is )?showing/,
+      /(pull|yank) (it|them|the \w+) (back )?(up|out|apart) ~ (hand|full|extend)/,
+      /(down|low|short|in|travel|compressed) (even )?(when|after) (im not on|im off|i get off)/,
+      /(not|never|no longer) (com|go|return|spring)\w* (back )?all the way|pull ~ out by hand/,
+    ]),
+    recommendation:
+      "If it stays short with no weight on it, air is trapped inside at high pressure. Don’t open it or unscrew the air can: it can come apart with enough force to injure you. Stop riding it and take it to a suspension mechanic.",
+  },
+  {
+    id: "damage",
+    phrases: compilePhrases([
+      /(crack|bent|snapped|scratch|scor(e|ing)|goug|dent|worn) ~ (stanchion|crown|steerer|shaft|arch|lowers|coating)/,
+      /(stanchion|crown|steerer|shaft|arch|spring|coating) ~ (crack|bent|snapped|scratch|scored|goug|worn|wear|broke)/,
+      /(dial|lever) ~ (spins|snapped|seized|jammed|stuck|fell off)|(dial|lever) not (turn|move|click)/,
+      /(coating|anodi[sz]\w*|kashima) ~ (rub|off|flak|peel|through|gone)|bare (metal|alu)|wear marks?/,
+      /(dial|lever) ~ (round and round|turns forever|came off|stripped)/,
+    ]),
+    recommendation:
+      "That’s damage, and no setting makes up for it. Have a mechanic inspect it before you ride again.",
+  },
+  {
+    id: "oilLeak",
+    phrases: compilePhrases([
+      /(?<!(film|smear|trace) of )(oil|fluid) ~ (leak|drip|run|pour|weep|seep|com(es|ing)|everywhere|all over|down|around|pool|out\b|on (the|my))/,
+      /(leak|drip|weep|seep|spit|spew|puk|dump|los[eit]|wet|cover|soak|puddle|pool) ~ (oil|fluid)/,
+      /oily|ooz(?!\w* back)|gunk|goo\b|foam(ing|y)|froth|weeping|seals? ~ (blown|gone|leak|split|popped)/,
+      /(blown|blew|leaky|leaking) (a |the )?seal|(?<!air )leak(s|ing)\b(?! air)/,
+      /(stuff|liquid|sludge|slime|grease) ~ (running|dripping|coming out|pouring)|puddle under/,
+    ]),
+    recommendation:
+      "Oil that runs, drips or foams means a seal has failed, and the damping goes with it. Book a service before you change any settings. Don’t ride it if oil has reached a brake.",
+  },
+  {
+    id: "airLoss",
+    phrases: compilePhrases([
+      /(los(es|ing|t|e)|leak\w*) (all |its |the |about |some |like |\d+ )*(air|pressure|psi)(?!.* the pump)/,
+      /air ~ (leak|escap)|slow leak|(not|never) (hold|keep)\w* (its |any )?(air|pressure)/,
+      /pressure (keeps |has |is )?(drop|fall|going down)|drops (about |like )?\d+ psi|deflat/,
+      /(flat|soft|low|empty|down) (again|overnight|by (the )?(morning|next))/,
+      /((?<!arm )pump|top\w* (it |them )?(up|off)|add\w* air|needs? air|reinflat) ~ (every|each|after one) (single |other )?(ride|day|morning|lap)/,
+      /keep (having to )?(pump|topp?|add\w* air)|hiss ~ valve|valve ~ (hiss|leak|bubbl)/,
+      /(down|dropped|drops|back) to \d+ (psi )?(after|by|within|overnight|in a)|by \w+ its (at|down to) \d+/,
+      /(goes|gone|went|going) (completely |totally )?flat|soapy|(softer|lower) ~ (as the ride goes|by the end of (a|the|each|every) ride)/,
+      /ps+h+t|pf+t|whoosh|all (the|its) air (came|went|blew)/,
+    ]),
+    unless: ["coldWeather"],
+    recommendation:
+      "Losing air within a ride or a few days means a leaking valve or seal, so any setting would drift. Have the air spring serviced. A slightly lower reading each time you attach the pump is normal.",
+  },
+  {
+    id: "noDamping",
+    phrases: compilePhrases([
+      /(dial|lockout|lever|switch|rebound|compression|clicks?)\b.{0,40}\b(do|does|did|doing|changes?) (absolutely )?(nothing|nowt|sod all)/,
+      /(dial|lockout|lever|switch|rebound|clicks) ~ (no|zero) (effect|difference)/,
+      /(dial|lockout|lever|switch|rebound) ~ (not|stopped|no longer) (seem to )?(work|lock|do\w* anything|mak\w* any|chang\w* any)/,
+      /(end to end|open (to|or|and) (fully )?closed|closed (to|or|and) (fully )?open).{0,30}(same|no (difference|change)|identical)/,
+      /(same|no difference|identical) ~ (open (to|or)|wherever|whatever i do with|every click)/,
+      /(no|zero|lost( all)?( its)?) (rebound )?damping|damp(er|ing) ~ (gone|blown|dead|failed|died)/,
+      /(blown|blew) (the |my |a )?(damper|shock|fork|cartridge)|(not|no longer) lock(s|out)/,
+      /(one end to the other|stop to stop|lock to lock|(whole|full|entire) range).{0,40}(same|just as|no (difference|change))/,
+      /(regardless of|no matter|whatever) ~ (dial|rebound setting|clicks)|stuck (on|in) (lock|firm|climb)/,
+      /(lockout|lever|switch|dial).{0,60}(same|identical) (either way|in (every|all|both|any)|on or off|locked or)/,
+      /dead (spot|zone|band)|(no|zero) resistance|free (stroke|travel|movement)|before the damping/,
+      /(still|even) ~ (moves|compresses|bobs|soft) ~ (when|while|fully) locked/,
+    ]),
+    recommendation:
+      "A damping dial or lockout that does nothing from end to end means the damper has lost its oil or pressure. Clicks can’t help until it’s been serviced.",
+  },
+  {
+    id: "squelch",
+    phrases: compilePhrases([
+      /squelch|slurp|gurgl|slosh|cavitat|(sucking|squish\w*|bubbl\w*) (noise|sound)/,
+    ]),
+    recommendation:
+      "A new squelch or slurp means air has mixed with the damper’s oil, so the damping will come and go. It needs a damper service. A steady hiss as it extends is normal.",
+  },
+];
