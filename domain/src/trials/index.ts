@@ -1,0 +1,3 @@
+export * from "./outcomes.ts";
+export * from "./question.ts";
+export * from "./revert.ts";
