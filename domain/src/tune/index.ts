@@ -1,0 +1,3 @@
+export * from "./conversation.ts";
+export * from "./ends.ts";
+export * from "./quota.ts";
