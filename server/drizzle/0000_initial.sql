@@ -77,6 +77,27 @@ CREATE TABLE "integrations" (
 	CONSTRAINT "integrations_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "oauth_identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"encrypted_refresh_token" text,
+	CONSTRAINT "oauth_identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "oauth_requests" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"nonce" text NOT NULL,
+	"app_state" text NOT NULL,
+	"app_redirect_uri" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"app_code_hash" text,
+	"encrypted_provider_code" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "oauth_requests_app_code_key" UNIQUE("app_code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -249,6 +270,7 @@ ALTER TABLE "components" ADD CONSTRAINT "components_user_id_users_id_fk" FOREIGN
 ALTER TABLE "components" ADD CONSTRAINT "components_bike_fk" FOREIGN KEY ("user_id","bike_id") REFERENCES "public"."bikes"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_imports" ADD CONSTRAINT "hidden_imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oauth_identities" ADD CONSTRAINT "oauth_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_bike_fk" FOREIGN KEY ("user_id","bike_id") REFERENCES "public"."bikes"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_items" ADD CONSTRAINT "service_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +300,7 @@ CREATE INDEX "components_revision_index" ON "components" USING btree ("user_id",
 CREATE INDEX "hidden_imports_revision_index" ON "hidden_imports" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "hidden_imports_start_index" ON "hidden_imports" USING btree ("user_id","start_at");--> statement-breakpoint
 CREATE INDEX "integrations_revision_index" ON "integrations" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "oauth_identities_user_index" ON "oauth_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rides_revision_index" ON "rides" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rides_start_index" ON "rides" USING btree ("user_id","bike_id","start_at");--> statement-breakpoint
 CREATE INDEX "service_items_revision_index" ON "service_items" USING btree ("user_id","revision");--> statement-breakpoint
