@@ -233,6 +233,31 @@ CREATE TABLE "tune_sessions" (
 	CONSTRAINT "tune_sessions_bike_key" UNIQUE("user_id","bike_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "confirmed_service_hours" (
+	"user_id" uuid NOT NULL,
+	"service_item_id" uuid NOT NULL,
+	"hours" double precision NOT NULL,
+	"confirmed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "confirmed_service_hours_user_id_service_item_id_pk" PRIMARY KEY("user_id","service_item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "strava_authorizations" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"state_hash" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "strava_authorizations_stateHash_unique" UNIQUE("state_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "strava_connections" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"athlete_id" text NOT NULL,
+	"encrypted_access_token" text NOT NULL,
+	"encrypted_refresh_token" text NOT NULL,
+	"access_token_expires_at" timestamp (3) with time zone NOT NULL,
+	"utc_offset_sec" integer
+);
+--> statement-breakpoint
 CREATE TABLE "tombstones" (
 	"user_id" uuid NOT NULL,
 	"type" text NOT NULL,
@@ -293,6 +318,10 @@ ALTER TABLE "setups" ADD CONSTRAINT "setups_session_fk" FOREIGN KEY ("user_id","
 ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_bike_fk" FOREIGN KEY ("user_id","bike_id") REFERENCES "public"."bikes"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_setup_fk" FOREIGN KEY ("user_id","bike_id","base_setup_id") REFERENCES "public"."setups"("user_id","bike_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "confirmed_service_hours" ADD CONSTRAINT "confirmed_service_hours_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "confirmed_service_hours" ADD CONSTRAINT "confirmed_service_hours_item_key" FOREIGN KEY ("user_id","service_item_id") REFERENCES "public"."service_items"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strava_authorizations" ADD CONSTRAINT "strava_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strava_connections" ADD CONSTRAINT "strava_connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bikes_revision_index" ON "bikes" USING btree ("user_id","revision");--> statement-breakpoint
@@ -311,4 +340,5 @@ CREATE INDEX "setup_activations_revision_index" ON "setup_activations" USING btr
 CREATE INDEX "setups_revision_index" ON "setups" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "setups_created_index" ON "setups" USING btree ("user_id","bike_id","created_at");--> statement-breakpoint
 CREATE INDEX "tune_sessions_revision_index" ON "tune_sessions" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "strava_connections_athlete_index" ON "strava_connections" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "tombstones_revision_index" ON "tombstones" USING btree ("user_id","revision");
