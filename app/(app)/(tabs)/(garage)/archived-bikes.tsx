@@ -1,0 +1,1 @@
+export { ArchivedBikesScreen as default } from "@/components/garage/archived-bikes-screen";

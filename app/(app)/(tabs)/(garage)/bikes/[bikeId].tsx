@@ -1,0 +1,1 @@
+export { BikeDetailScreen as default } from "@/components/bike-detail/bike-detail-screen";

@@ -1,0 +1,102 @@
+import { formatAdjusterSetting } from "@detent/domain/adjusters";
+import type { CurrentSetupSummary, SuspensionSummary } from "@detent/domain/garage";
+import { COMPONENT_KIND_LABELS, formatSuspensionName } from "@detent/domain/records";
+import { router } from "expo-router";
+import Gauge from "lucide-react-native/icons/gauge";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { DialRow, isDialOrLever } from "@/components/suspension/dial-row";
+import { SettingMetric } from "@/components/suspension/setting-metric";
+import { SetupStatusBadge } from "@/components/suspension/status-badges";
+import { Button } from "@/components/ui/button";
+import { Card, CardHeader } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import { useUser } from "@/hooks/use-records";
+
+const DIAL_SIZE = 54;
+
+function SuspensionSettings({ component, settings, springSetting }: SuspensionSummary) {
+  const { unitsPressure } = useUser();
+  const otherSettings = settings.filter(
+    (setting) => !isDialOrLever(setting) && setting.adjuster !== springSetting?.adjuster,
+  );
+  return (
+    <View className="flex-row flex-wrap items-center gap-y-1">
+      <View className="min-w-[88px]">
+        <Text variant="caption">{COMPONENT_KIND_LABELS[component.kind]}</Text>
+        {springSetting && <SettingMetric setting={springSetting} />}
+        {otherSettings.map(({ adjuster, value }) => (
+          <Text key={adjuster.name} variant="caption">
+            {adjuster.role === "spacers" ? "" : `${adjuster.name} `}
+            {formatAdjusterSetting(adjuster, value, unitsPressure)}
+          </Text>
+        ))}
+      </View>
+      <View className="shrink grow">
+        <DialRow settings={settings} dialSize={DIAL_SIZE} />
+      </View>
+    </View>
+  );
+}
+
+function BaselineRow({ component }: SuspensionSummary) {
+  return (
+    <ListRow
+      icon={Gauge}
+      iconColor="accent-text"
+      title={`Set up your ${component.kind}`}
+      subtitle={`${formatSuspensionName(component)} has no settings yet`}
+      onPress={() => router.push(`/bikes/${component.bikeId}/baseline?componentId=${component.id}`)}
+    />
+  );
+}
+
+interface CurrentSetupCardProps {
+  bikeId: string;
+  currentSetup: CurrentSetupSummary;
+  /** Shown below the settings. */
+  children?: ReactNode;
+}
+
+export function CurrentSetupCard({ bikeId, currentSetup, children }: CurrentSetupCardProps) {
+  const { status, name, suspension, needsBaseline } = currentSetup;
+  if (needsBaseline) {
+    return (
+      <Card>
+        <CardHeader title="No setup yet" />
+        <Text color="muted">
+          Get pressures and clicks for your weight, or enter what you ride now.
+        </Text>
+        <Button
+          label="Get a baseline"
+          icon={Gauge}
+          onPress={() => router.push(`/bikes/${bikeId}/baseline`)}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text role="heading" variant="strong">
+            Current setup
+          </Text>
+          {name ? <Text variant="caption">{name}</Text> : null}
+        </View>
+        {status && <SetupStatusBadge status={status} isCurrent />}
+      </View>
+      {suspension.map((summary) =>
+        summary.settings.length === 0 ? (
+          <BaselineRow key={summary.component.id} {...summary} />
+        ) : (
+          <SuspensionSettings key={summary.component.id} {...summary} />
+        ),
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { listInstalledSuspension, type BikeRecords, type Component } from "../records/index.ts";
+import {
+  calculateSetupStatus,
+  findCurrentSetup,
+  findSpringSetting,
+  listAdjusterSettings,
+  sortActivations,
+  type AdjusterSetting,
+  type SetupStatus,
+} from "../setup/index.ts";
+
+export interface SuspensionSummary {
+  component: Component;
+  /** Empty while the component has no value in the current setup. */
+  settings: AdjusterSetting[];
+  springSetting: AdjusterSetting | undefined;
+}
+
+export interface CurrentSetupSummary {
+  /** Null for a bike without a setup. */
+  status: SetupStatus | null;
+  name: string | null;
+  /** The installed fork, then the installed shock. */
+  suspension: SuspensionSummary[];
+  /** True while no installed component has a value. */
+  needsBaseline: boolean;
+}
+
+export function summarizeCurrentSetup(records: BikeRecords): CurrentSetupSummary {
+  const setup = findCurrentSetup(records);
+  const values = setup?.values ?? [];
+  const suspension = listInstalledSuspension(records.components).map((component) => ({
+    component,
+    settings: listAdjusterSettings(component, values),
+    springSetting: findSpringSetting(component, values),
+  }));
+  return {
+    status: setup ? calculateSetupStatus(setup, sortActivations(records.setupActivations)) : null,
+    name: setup?.name ?? null,
+    suspension,
+    needsBaseline: suspension.every(({ settings }) => settings.length === 0),
+  };
+}

@@ -1,0 +1,3 @@
+export * from "./bike-contents.ts";
+export * from "./current-setup.ts";
+export * from "./garage.ts";

@@ -1,0 +1,2 @@
+export * from "./setup-change.ts";
+export * from "./timeline.ts";
