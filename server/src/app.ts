@@ -44,7 +44,14 @@ function limitBodySize(maxSize: number): MiddlewareHandler {
     "payload_too_large",
     `the request body must be at most ${maxSize} bytes`,
   );
-  return bodyLimit({ maxSize, onError: (context) => sendError(context, error) });
+  return bodyLimit({
+    maxSize,
+    onError: (context) => {
+      // The rest of the body stays unread, so the connection cannot carry another request.
+      context.header("Connection", "close");
+      return sendError(context, error);
+    },
+  });
 }
 
 export function createApp(dependencies: AppDependencies): Hono {
