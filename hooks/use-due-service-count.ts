@@ -1,3 +1,6 @@
+import { useServiceCounts } from "./use-service-counts";
+
 export function useDueServiceCount(): number {
-  return 0;
+  const { dueSoon, overdue } = useServiceCounts();
+  return dueSoon + overdue;
 }

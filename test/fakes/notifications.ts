@@ -1,5 +1,8 @@
-import type { NotificationAdapter } from "@/platform/notifications";
+import { MemoryNotifications } from "@/dev/fakes/memory-notifications";
 
-export function createFakeNotifications(): NotificationAdapter {
-  return {};
+/** A phone whose user has already allowed notifications. */
+export function createFakeNotifications(): MemoryNotifications {
+  const notifications = new MemoryNotifications();
+  notifications.permission = "granted";
+  return notifications;
 }
