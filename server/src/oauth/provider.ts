@@ -1,3 +1,36 @@
+import { ApiError, type OAuthProviderName } from "@detent/domain/api";
+import type { JWTPayload, JWTVerifyGetKey } from "jose";
+
+export interface ProviderUrls {
+  authorization: string;
+  token: string;
+  revocation: string;
+  jwks: string;
+}
+
+export interface IdTokenClaims extends JWTPayload {
+  sub: string;
+  email?: string;
+}
+
+/** An OpenID Connect provider with this server's credentials for it. */
 export interface OAuthProvider {
-  name: "apple" | "google";
+  name: OAuthProviderName;
+  urls: ProviderUrls;
+  issuers: string[];
+  clientId: string;
+  /** Added to the standard parameters of an authorization request. */
+  authorizationParameters: Record<string, string>;
+  getClientSecret: () => Promise<string>;
+  getVerificationKey: JWTVerifyGetKey;
+  /** True when the claims prove that the user controls `email` today. */
+  isEmailProven: (claims: IdTokenClaims) => boolean;
+}
+
+export function getProvider(providers: readonly OAuthProvider[], name: string): OAuthProvider {
+  const provider = providers.find((candidate) => candidate.name === name);
+  if (!provider) {
+    throw new ApiError("provider_not_configured", `provider ${name} is not configured`, "provider");
+  }
+  return provider;
 }
