@@ -1,0 +1,1 @@
+export { LogRideScreen as default } from "@/components/ride/log-ride-screen";

@@ -1,0 +1,1 @@
+export { SetupDetailScreen as default } from "@/components/setup/setup-detail-screen";

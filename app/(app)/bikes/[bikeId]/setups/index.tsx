@@ -1,0 +1,1 @@
+export { SetupHistoryScreen as default } from "@/components/setup/setup-history-screen";

@@ -1,0 +1,1 @@
+export { EditRideScreen as default } from "@/components/ride/edit-ride-screen";

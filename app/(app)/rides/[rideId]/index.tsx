@@ -1,0 +1,1 @@
+export { RideDetailScreen as default } from "@/components/ride/ride-detail-screen";
