@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   "@rn-primitives",
   "lucide-react-native",
   "@shopify/flash-list",
+  "@iconify-icons",
 ];
 
 function buildProject(platform) {
