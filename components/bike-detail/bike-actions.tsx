@@ -3,6 +3,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { useOpenTune } from "@/hooks/use-open-tune";
 
 interface BikeActionsProps {
   bikeId: string;
@@ -11,6 +12,7 @@ interface BikeActionsProps {
 }
 
 export function BikeActions({ bikeId, hasSetup }: BikeActionsProps) {
+  const openTune = useOpenTune();
   return (
     <View className="flex-row flex-wrap gap-2">
       {hasSetup && (
@@ -18,7 +20,7 @@ export function BikeActions({ bikeId, hasSetup }: BikeActionsProps) {
           label="Tune"
           icon={SlidersHorizontal}
           className="grow px-2"
-          onPress={() => router.navigate(`/tune?bikeId=${bikeId}`)}
+          onPress={() => openTune(bikeId)}
         />
       )}
       <Button

@@ -5,6 +5,7 @@ import Mountain from "lucide-react-native/icons/mountain";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { BikeServiceList } from "@/components/service/bike-service-list";
 import { TrialPrompt } from "@/components/setup/trial-prompt";
 import { SyncStatus } from "@/components/sync/sync-status";
 import { Card } from "@/components/ui/card";
@@ -40,7 +41,7 @@ function BikeDetail({ records }: { records: BikeRecords }) {
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>("timeline");
   const timelineRows = useMemo(() => buildTimeline(records), [records]);
   const currentSetup = summarizeCurrentSetup(records);
-  const hasSetup = !currentSetup.needsBaseline;
+  const hasSetup = currentSetup.status !== null;
   const { bike } = records;
 
   return (
@@ -69,6 +70,7 @@ function BikeDetail({ records }: { records: BikeRecords }) {
               onChange={setTab}
             />
             {tab === "timeline" && timelineRows.length === 0 && <EmptyTimeline />}
+            {tab === "service" && <BikeServiceList records={records} />}
           </View>
         }
       />

@@ -61,8 +61,8 @@ interface CurrentSetupCardProps {
 }
 
 export function CurrentSetupCard({ bikeId, currentSetup, children }: CurrentSetupCardProps) {
-  const { status, name, suspension, needsBaseline } = currentSetup;
-  if (needsBaseline) {
+  const { status, name, suspension } = currentSetup;
+  if (status === null) {
     return (
       <Card>
         <CardHeader title="No setup yet" />
@@ -87,7 +87,7 @@ export function CurrentSetupCard({ bikeId, currentSetup, children }: CurrentSetu
           </Text>
           {name ? <Text variant="caption">{name}</Text> : null}
         </View>
-        {status && <SetupStatusBadge status={status} isCurrent />}
+        <SetupStatusBadge status={status} isCurrent />
       </View>
       {suspension.map((summary) =>
         summary.settings.length === 0 ? (

@@ -1,19 +1,22 @@
 import {
+  COMPONENT_KIND_LABELS,
   joinDetails,
   type BikeRecords,
-  type Ride,
   type SetupActivation,
 } from "@detent/domain/records";
+import { formatDoneBy, formatVisitTasks, type ServiceVisit } from "@detent/domain/service";
 import { summarizeSetupChange, type TimelineEntry } from "@detent/domain/timeline";
-import { formatDuration, formatQuantity, formatRelativeDate } from "@detent/domain/units";
+import { formatRelativeDate } from "@detent/domain/units";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { router } from "expo-router";
-import Mountain from "lucide-react-native/icons/mountain";
 import History from "lucide-react-native/icons/rotate-ccw-clock";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import Wrench from "lucide-react-native/icons/wrench";
 
+import { RideRow } from "@/components/ride/ride-row";
+import { openLogService } from "@/components/service/navigation";
 import { SetupStatusBadge } from "@/components/suspension/status-badges";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -26,29 +29,6 @@ function formatEntryDate(timestamp: string, now: Date): string {
   return differenceInCalendarDays(now, timestamp) <= 1
     ? formatRelativeDate(timestamp, now)
     : format(timestamp, "EEE d MMM");
-}
-
-function FeelScore({ feel }: { feel: number }) {
-  return (
-    <Text variant="strong" aria-label={`Felt ${feel} out of 5`}>
-      {feel}
-      <Text variant="caption">/5</Text>
-    </Text>
-  );
-}
-
-function RideEntry({ ride, dateText }: { ride: Ride; dateText: string }) {
-  const { unitsDistance } = useUser();
-  const distanceText = ride.distanceM ? formatQuantity(ride.distanceM, unitsDistance) : null;
-  return (
-    <ListRow
-      icon={Mountain}
-      title={ride.title || "Ride"}
-      subtitle={joinDetails([dateText, formatDuration(ride.durationSec), distanceText])}
-      trailing={ride.feel === null ? null : <FeelScore feel={ride.feel} />}
-      onPress={() => router.push(`/rides/${ride.id}`)}
-    />
-  );
 }
 
 interface SetupEntryProps {
@@ -73,6 +53,22 @@ function SetupEntry({ records, activation, dateText }: SetupEntryProps) {
   );
 }
 
+function ServiceEntry({ visit, dateText }: { visit: ServiceVisit; dateText: string }) {
+  return (
+    <ListRow
+      icon={Wrench}
+      title={formatVisitTasks(visit)}
+      subtitle={joinDetails([
+        dateText,
+        COMPONENT_KIND_LABELS[visit.component.kind],
+        formatDoneBy(visit),
+      ])}
+      trailing={null}
+      onPress={() => openLogService(visit.component, visit.id)}
+    />
+  );
+}
+
 interface TimelineEntryRowProps {
   records: BikeRecords;
   entry: TimelineEntry;
@@ -83,8 +79,10 @@ export function TimelineEntryRow({ records, entry, now }: TimelineEntryRowProps)
   const dateText = formatEntryDate(entry.timestamp, now);
   switch (entry.kind) {
     case "ride":
-      return <RideEntry ride={entry.ride} dateText={dateText} />;
+      return <RideRow ride={entry.ride} dateText={dateText} />;
     case "setup":
       return <SetupEntry records={records} activation={entry.activation} dateText={dateText} />;
+    case "service":
+      return <ServiceEntry visit={entry.visit} dateText={dateText} />;
   }
 }

@@ -11,9 +11,10 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 
+import { DueServiceLink } from "./due-service-link";
 import { SuspensionPanel } from "./suspension-panel";
 
-export function BikeCard({ records, currentSetup, isMarkedDefault }: BikeSummary) {
+export function BikeCard({ records, currentSetup, dueService, isMarkedDefault }: BikeSummary) {
   const { bike } = records;
   const details = joinDetails([formatBikeModel(bike), bike.wheelSize]);
   return (
@@ -46,7 +47,7 @@ export function BikeCard({ records, currentSetup, isMarkedDefault }: BikeSummary
         </View>
       </Pressable>
       <TrialPrompt records={records} />
-      {currentSetup.needsBaseline && (
+      {currentSetup.status === null && (
         <Button
           label="Get a baseline"
           accessibilityLabel={`Get a baseline for ${bike.name}`}
@@ -55,6 +56,7 @@ export function BikeCard({ records, currentSetup, isMarkedDefault }: BikeSummary
           onPress={() => router.push(`/bikes/${bike.id}/baseline`)}
         />
       )}
+      <DueServiceLink dueService={dueService} />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import Bike from "lucide-react-native/icons/bike";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
+import { ServiceStatCard } from "@/components/service/service-stat-card";
 import { SyncStatus } from "@/components/sync/sync-status";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -71,7 +72,12 @@ export function GarageScreen() {
         <EmptyGarage hasArchivedBikes={archivedBikeCount > 0} />
       ) : (
         <View className="flex-row gap-3">
-          <WeeklyHoursCard durationsSec={weeklyDurationsSec} />
+          <View className="flex-[7]">
+            <WeeklyHoursCard durationsSec={weeklyDurationsSec} />
+          </View>
+          <View className="flex-[5]">
+            <ServiceStatCard />
+          </View>
         </View>
       )}
       {bikes.map((summary) => (

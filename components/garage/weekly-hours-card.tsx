@@ -1,3 +1,4 @@
+import { SECONDS_PER_HOUR } from "@detent/domain/service";
 import { formatDuration, formatNumber } from "@detent/domain/units";
 import { View } from "react-native";
 
@@ -13,7 +14,7 @@ const MIN_BAR_HEIGHT = 3;
 /** `durationsSec` has one total for each week, oldest first. */
 export function WeeklyHoursCard({ durationsSec }: { durationsSec: readonly number[] }) {
   const totalSec = durationsSec.reduce((sum, durationSec) => sum + durationSec, 0);
-  const totalHours = totalSec / 3600;
+  const totalHours = totalSec / SECONDS_PER_HOUR;
   const maxDurationSec = Math.max(1, ...durationsSec);
   const label = `Last ${durationsSec.length} weeks`;
 

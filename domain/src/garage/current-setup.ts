@@ -17,13 +17,11 @@ export interface SuspensionSummary {
 }
 
 export interface CurrentSetupSummary {
-  /** Null for a bike without a setup. */
+  /** Null while no installed component has a value, so that the bike needs a baseline. */
   status: SetupStatus | null;
   name: string | null;
   /** The installed fork, then the installed shock. */
   suspension: SuspensionSummary[];
-  /** True while no installed component has a value. */
-  needsBaseline: boolean;
 }
 
 export function summarizeCurrentSetup(records: BikeRecords): CurrentSetupSummary {
@@ -34,10 +32,9 @@ export function summarizeCurrentSetup(records: BikeRecords): CurrentSetupSummary
     settings: listAdjusterSettings(component, values),
     springSetting: findSpringSetting(component, values),
   }));
-  return {
-    status: setup ? calculateSetupStatus(setup, sortActivations(records.setupActivations)) : null,
-    name: setup?.name ?? null,
-    suspension,
-    needsBaseline: suspension.every(({ settings }) => settings.length === 0),
-  };
+  if (!setup || suspension.every(({ settings }) => settings.length === 0))
+    return { status: null, name: null, suspension };
+
+  const status = calculateSetupStatus(setup, sortActivations(records.setupActivations));
+  return { status, name: setup.name, suspension };
 }

@@ -6,6 +6,7 @@ import {
   type Ride,
   type SetupActivation,
 } from "../records/index.ts";
+import { listServiceVisits, type ServiceVisit } from "../service/index.ts";
 import { sortActivations } from "../setup/index.ts";
 
 interface TimelineItem {
@@ -14,7 +15,11 @@ interface TimelineItem {
 }
 
 export type TimelineEntry = TimelineItem &
-  ({ kind: "ride"; ride: Ride } | { kind: "setup"; activation: SetupActivation });
+  (
+    | { kind: "ride"; ride: Ride }
+    | { kind: "setup"; activation: SetupActivation }
+    | { kind: "service"; visit: ServiceVisit }
+  );
 
 /** `timestamp` is the start of the local month. */
 export interface TimelineMonth extends TimelineItem {
@@ -37,6 +42,8 @@ function listEntries(records: BikeRecords): TimelineEntry[] {
       timestamp: activation.activatedAt,
       activation,
     });
+  for (const visit of listServiceVisits(records))
+    entries.push({ kind: "service", id: visit.id, timestamp: visit.doneAt, visit });
   return entries.sort((left, right) => compareTimestamps(right.timestamp, left.timestamp));
 }
 

@@ -1,0 +1,68 @@
+import type { DemoRoute } from "./types";
+
+export const ROUTES = {
+  evening: {
+    title: "Evening laps",
+    startHour: 18,
+    durationMin: 100,
+    distanceKm: 18,
+    elevationM: 620,
+    terrain: "mixed",
+  },
+  quarry: {
+    title: "Quarry descents",
+    startHour: 10,
+    durationMin: 145,
+    distanceKm: 22.4,
+    elevationM: 940,
+    terrain: "rocky",
+  },
+  woods: {
+    title: "Wet roots in the woods",
+    startHour: 14,
+    durationMin: 115,
+    distanceKm: 16.8,
+    elevationM: 580,
+    terrain: "roots",
+  },
+  ridge: {
+    title: "Big ridge loop",
+    startHour: 9,
+    durationMin: 230,
+    distanceKm: 38.5,
+    elevationM: 1460,
+    terrain: "steep",
+  },
+  jumps: {
+    title: "Jump line session",
+    startHour: 17,
+    durationMin: 80,
+    distanceKm: 9.2,
+    elevationM: 310,
+    terrain: "jumps",
+  },
+  park: {
+    title: "Bike park day",
+    startHour: 10,
+    durationMin: 185,
+    distanceKm: 34,
+    elevationM: 120,
+    terrain: "jumps",
+  },
+  river: {
+    title: "River singletrack",
+    startHour: 12,
+    durationMin: 65,
+    distanceKm: 17.5,
+    elevationM: 180,
+    terrain: "flow",
+  },
+  forest: {
+    title: "Forest loop",
+    startHour: 9,
+    durationMin: 110,
+    distanceKm: 27.3,
+    elevationM: 520,
+    terrain: "mixed",
+  },
+} satisfies Record<string, DemoRoute>;
