@@ -233,14 +233,6 @@ CREATE TABLE "tune_sessions" (
 	CONSTRAINT "tune_sessions_bike_key" UNIQUE("user_id","bike_id","id")
 );
 --> statement-breakpoint
-CREATE TABLE "confirmed_service_hours" (
-	"user_id" uuid NOT NULL,
-	"service_item_id" uuid NOT NULL,
-	"hours" double precision NOT NULL,
-	"confirmed_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "confirmed_service_hours_user_id_service_item_id_pk" PRIMARY KEY("user_id","service_item_id")
-);
---> statement-breakpoint
 CREATE TABLE "strava_authorizations" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"state_hash" text NOT NULL,
@@ -318,8 +310,6 @@ ALTER TABLE "setups" ADD CONSTRAINT "setups_session_fk" FOREIGN KEY ("user_id","
 ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_bike_fk" FOREIGN KEY ("user_id","bike_id") REFERENCES "public"."bikes"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_setup_fk" FOREIGN KEY ("user_id","bike_id","base_setup_id") REFERENCES "public"."setups"("user_id","bike_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "confirmed_service_hours" ADD CONSTRAINT "confirmed_service_hours_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "confirmed_service_hours" ADD CONSTRAINT "confirmed_service_hours_item_key" FOREIGN KEY ("user_id","service_item_id") REFERENCES "public"."service_items"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strava_authorizations" ADD CONSTRAINT "strava_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strava_connections" ADD CONSTRAINT "strava_connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
