@@ -37,6 +37,8 @@ function normalizePatches(patches: readonly Patch[]): Patch[] {
 /** One user's records on this device: the server's copy with the pending mutations applied on top. */
 export class RecordStore {
   readonly records: Observable<AccountRecords>;
+  /** True while `records` holds part of a sync that a restart interrupted. */
+  hasPartialSync: boolean;
   private readonly view = new RecordView();
   /** Records that changed in the server copy and not yet in the view. */
   private staleReferences: RecordReference[] = [];
@@ -53,6 +55,7 @@ export class RecordStore {
     }
     for (const patch of this.listPendingPatches()) this.view.applyPatch(patch);
     this.latestLocalEditedAt = outbox.pendingMutations.at(-1)?.editedAt ?? null;
+    this.hasPartialSync = serverCopy.position.hasMore;
     this.records = new Observable(this.view.buildSnapshot(userId));
   }
 
@@ -102,9 +105,9 @@ export class RecordStore {
   }
 
   /** Stores one page of a sync. Screens see it after `finishSync`, when its references are complete. */
-  async storePage({ changes, cursor, latestEditedAt }: SyncResponse): Promise<void> {
+  async storePage({ changes, cursor, latestEditedAt, hasMore }: SyncResponse): Promise<void> {
     this.staleReferences.push(...changes);
-    await this.serverCopy.storeChanges(changes, { cursor, latestEditedAt });
+    await this.serverCopy.storeChanges(changes, { cursor, latestEditedAt, hasMore });
   }
 
   /** Call after the last page, when the server copy holds the result of `sentMutations`. */
@@ -117,7 +120,8 @@ export class RecordStore {
       ...this.staleReferences,
       ...sentMutations.flatMap(({ patches }) => patches),
     ];
-    if (changedReferences.length === 0) return;
+    if (changedReferences.length === 0 && !this.hasPartialSync) return;
+    this.hasPartialSync = false;
     this.staleReferences = [];
 
     const pendingPatches = this.listPendingPatches();

@@ -8,7 +8,10 @@ const POSITION_KEY = "sync-position";
 /** Keeps a chunk of the largest valid records under Android's 2 MB limit for one value. */
 const RECORDS_PER_CHUNK = 50;
 
-type SyncPosition = Pick<SyncResponse, "cursor" | "latestEditedAt">;
+/** hasMore is true from the first stored change of a sync until its last page is stored. */
+type SyncPosition = Pick<SyncResponse, "cursor" | "latestEditedAt" | "hasMore">;
+
+const INITIAL_POSITION: SyncPosition = { cursor: 0, latestEditedAt: null, hasMore: false };
 
 interface Chunk {
   index: number;
@@ -34,7 +37,7 @@ export class ServerCopy {
     const position = (await storage.readValue(POSITION_KEY)) as SyncPosition | null;
     const chunks = (await storage.readEntries(CHUNK_KEY_PREFIX)).map(({ value }) => value as Chunk);
     chunks.sort((left, right) => left.index - right.index);
-    return new ServerCopy(storage, chunks, position ?? { cursor: 0, latestEditedAt: null });
+    return new ServerCopy(storage, chunks, position ?? INITIAL_POSITION);
   }
 
   /** The cursor goes first, so that an interrupted removal leads to a full sync. */
@@ -54,7 +57,8 @@ export class ServerCopy {
    * again, and an edit of any record that was stored is still stamped later than its value.
    */
   async storeChanges(changes: readonly RecordChange[], position: SyncPosition): Promise<void> {
-    await this.storePosition({ ...position, cursor: this.position.cursor });
+    const hasMore = this.position.hasMore || changes.length > 0;
+    await this.storePosition({ ...position, cursor: this.position.cursor, hasMore });
     for (const change of changes) this.applyChange(change);
     for (const chunk of this.unsavedChunks) {
       await this.storage.writeValue(`${CHUNK_KEY_PREFIX}${chunk.index}`, chunk);
@@ -64,8 +68,12 @@ export class ServerCopy {
   }
 
   private async storePosition(position: SyncPosition): Promise<void> {
-    const { cursor, latestEditedAt } = this.position;
-    if (position.cursor === cursor && position.latestEditedAt === latestEditedAt) return;
+    const { cursor, latestEditedAt, hasMore } = this.position;
+    const isUnchanged =
+      position.cursor === cursor &&
+      position.latestEditedAt === latestEditedAt &&
+      position.hasMore === hasMore;
+    if (isUnchanged) return;
     await this.storage.writeValue(POSITION_KEY, position);
     this.position = position;
   }

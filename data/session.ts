@@ -22,9 +22,11 @@ export interface Session {
   storage: UserStorage;
   /** Aborted when the session ends. */
   signal: AbortSignal;
+  /** Serializes the reminder refreshes of the screens and the background task. */
+  reminderQueue: TaskQueue;
   /** Resolves after a sync that started after the call. */
   syncRecords: () => Promise<void>;
-  /** Aborts open requests and resolves when no sync can write to storage any more. */
+  /** Aborts open requests and resolves when no sync or reminder can write to storage any more. */
   close: () => Promise<void>;
 }
 
@@ -39,16 +41,19 @@ export async function openSession(
   const { signal } = abortController;
   const api = new ApiClient(adapters, { token, signal, onUnauthorized });
   const syncQueue = new TaskQueue();
+  const reminderQueue = new TaskQueue();
 
   return {
     store,
     api,
     storage,
     signal,
+    reminderQueue,
     syncRecords: () => syncQueue.runTask(() => runSync(store, api)),
     close: async () => {
       abortController.abort();
       await syncQueue.waitUntilIdle();
+      await reminderQueue.waitUntilIdle();
     },
   };
 }
