@@ -1,4 +1,5 @@
 import BellOff from "lucide-react-native/icons/bell-off";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
@@ -29,7 +30,7 @@ const NOTICE_TEXTS: Record<
 };
 
 /** Says why no reminder will arrive, with the action that changes it. It is absent while reminders work. */
-export function RemindersOffNotice() {
+export function RemindersOffNotice({ className }: { className?: string }) {
   const status = useReminderStatus();
   const setRemindersEnabled = useSetRemindersEnabled();
   const openSystemSettings = useAction(useAdapters().notifications.openSystemSettings);
@@ -37,15 +38,17 @@ export function RemindersOffNotice() {
 
   const { text, buttonLabel } = NOTICE_TEXTS[status];
   return (
-    <Notice icon={BellOff} title="Reminders are off" text={text}>
-      <Button
-        label={buttonLabel}
-        variant="secondary"
-        size="compact"
-        onPress={() =>
-          status === "denied" ? openSystemSettings.mutate() : setRemindersEnabled(true)
-        }
-      />
-    </Notice>
+    <View className={className}>
+      <Notice icon={BellOff} title="Reminders are off" text={text}>
+        <Button
+          label={buttonLabel}
+          variant="secondary"
+          size="compact"
+          onPress={() =>
+            status === "denied" ? openSystemSettings.mutate() : setRemindersEnabled(true)
+          }
+        />
+      </Notice>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 
+import { lowercaseFirstWord } from "../adjusters/index.ts";
 import { joinDetails, type ServiceItem } from "../records/index.ts";
 import { formatCount, formatDate, formatNumber, formatRelativeDate } from "../units/index.ts";
 import { forecastDueDate } from "./forecast.ts";
@@ -59,8 +60,7 @@ function formatIntervalUsage({ unit, used, total }: IntervalProgress): string {
 
 function formatLastDone(lastDoneAt: string | null, now: Date): string {
   if (lastDoneAt === null) return "No service logged";
-  const date = formatRelativeDate(lastDoneAt, now);
-  return `Last done ${date.charAt(0).toLowerCase()}${date.slice(1)}`;
+  return `Last done ${lowercaseFirstWord(formatRelativeDate(lastDoneAt, now))}`;
 }
 
 /** Returns "45 of 50 h · Last done 2 March", for the most urgent interval. */

@@ -92,7 +92,9 @@ export function buildServiceItemEditPatches(
   now: Date,
 ): Patch[] {
   const { serviceItem, lastDoneAt } = original;
-  const hasNewPriorHours = priorHours !== getEffectivePriorHours(serviceItem, lastDoneAt);
+  // The form shows two decimals, so a smaller difference is not an edit.
+  const hasNewPriorHours =
+    priorHours.toFixed(2) !== getEffectivePriorHours(serviceItem, lastDoneAt).toFixed(2);
   return buildChangedFieldPatches("serviceItem", serviceItem, {
     ...fields,
     isTypical: serviceItem.isTypical && haveSameIntervals(serviceItem, fields),

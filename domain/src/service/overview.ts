@@ -31,6 +31,15 @@ export function listAccountServiceProgress(
     .sort(compareUrgency);
 }
 
+/** Lists the progress of one component's items, most urgent first. It is empty for a replaced component. */
+export function listTaskProgress(
+  records: BikeRecords,
+  componentId: string,
+  now: Date,
+): ServiceProgress[] {
+  return getCachedProgress(records, now).filter(({ component }) => component.id === componentId);
+}
+
 export function countServiceStatuses(
   progressList: readonly ServiceProgress[],
 ): Record<ServiceStatus, number> {
@@ -54,14 +63,13 @@ export function listComponentProgress(
   now: Date,
 ): ComponentProgress[] {
   return bikes
-    .flatMap((records) => {
-      const bikeProgress = getCachedProgress(records, now);
-      return listInstalledComponents(records.components).map((component) => ({
+    .flatMap((records) =>
+      listInstalledComponents(records.components).map((component) => ({
         bike: records.bike,
         component,
-        progressList: bikeProgress.filter((progress) => progress.component === component),
-      }));
-    })
+        progressList: listTaskProgress(records, component.id, now),
+      })),
+    )
     .sort((left, right) =>
       compareUrgency(
         left.progressList[0] ?? LOWEST_URGENCY,

@@ -74,7 +74,7 @@ function measureDays(total: number, startAt: string, now: Date): IntervalProgres
   return measureInterval({ unit: "days", used, total, threshold });
 }
 
-function measureServiceItem(
+export function measureServiceItem(
   records: BikeRecords,
   component: Component,
   serviceItem: ServiceItem,

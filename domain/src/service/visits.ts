@@ -16,7 +16,7 @@ export type VisitDetails = Pick<
 export interface ServiceVisit extends VisitDetails {
   id: string;
   component: Component;
-  /** Longest interval first. */
+  /** Shortest interval first. */
   serviceItems: ServiceItem[];
   logs: ServiceLog[];
 }
@@ -39,9 +39,9 @@ export function listServiceVisits(
     if (visit) {
       visit.logs.push(log);
       // Two devices can each add the same task to a visit.
-      visit.serviceItems = [...new Set([...visit.serviceItems, serviceItem])]
-        .sort(compareIntervals)
-        .reverse();
+      visit.serviceItems = [...new Set([...visit.serviceItems, serviceItem])].sort(
+        compareIntervals,
+      );
     } else {
       visitsById.set(visitId, {
         ...details,
@@ -57,7 +57,11 @@ export function listServiceVisits(
   );
 }
 
-/** Returns "Full service, Lower leg service". */
+export function listComponentVisits(records: BikeRecords, componentId: string): ServiceVisit[] {
+  return listServiceVisits(records).filter(({ component }) => component.id === componentId);
+}
+
+/** Returns "Lower leg service, Full service". */
 export function formatVisitTasks({ serviceItems }: ServiceVisit): string {
   return serviceItems.map(({ task }) => task).join(", ");
 }

@@ -1,0 +1,1 @@
+export { ComponentScreen as default } from "@/components/service/component-screen";

@@ -1,0 +1,1 @@
+export { LogServiceScreen as default } from "@/components/service/log-service-screen";

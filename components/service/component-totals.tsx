@@ -1,0 +1,43 @@
+import {
+  formatCost,
+  SECONDS_PER_HOUR,
+  sumRideSeconds,
+  sumVisitCosts,
+  type ServiceVisit,
+} from "@detent/domain/service";
+import { formatNumber } from "@detent/domain/units";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Metric } from "@/components/ui/metric";
+
+import type { RouteComponent } from "./use-route-component";
+
+export function ComponentTotals({
+  records,
+  component,
+  visits,
+}: RouteComponent & { visits: readonly ServiceVisit[] }) {
+  const riddenHours = sumRideSeconds(records.rides, component, null) / SECONDS_PER_HOUR;
+  const totalCost = sumVisitCosts(visits).map(formatCost).join(" + ");
+  return (
+    <View className="flex-row gap-3">
+      <Card className="flex-1">
+        <Metric
+          label="Logged rides"
+          value={formatNumber(riddenHours, 1)}
+          unit="h"
+          variant="smallNumber"
+        />
+      </Card>
+      <Card className="flex-1">
+        <Metric
+          label="Total cost"
+          value={totalCost || "None"}
+          variant="smallNumber"
+          color={totalCost ? "foreground" : "muted"}
+        />
+      </Card>
+    </View>
+  );
+}
