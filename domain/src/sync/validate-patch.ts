@@ -7,7 +7,7 @@ function requiresSubscription(patch: Patch): boolean {
   if (patch.operation === "delete") return false;
   const { fields } = patch;
   return (
-    ("source" in fields && fields.source === "health") ||
+    (patch.type === "ride" && "source" in fields && fields.source === "health") ||
     ("connected" in fields && fields.connected === true)
   );
 }

@@ -59,5 +59,5 @@ export const DEVICE_WRITE_POLICIES: Record<RecordType, WritePolicy> = {
     create: integrationSchema.shape({ provider: createEnumSchema(["health"]) }),
     update: integrationSchema.pick(["connected", "lastSyncAt", "lastErrorCode"]).partial(),
   },
-  hiddenImport: { create: hiddenImportSchema.shape({ source: createEnumSchema(["health"]) }) },
+  hiddenImport: { create: hiddenImportSchema },
 };

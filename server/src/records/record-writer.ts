@@ -5,7 +5,7 @@ import {
   type RecordType,
   type User,
 } from "@detent/domain/records";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 import type { FieldEditTimes } from "../db/columns.ts";
 import { runTransaction, type Database, type Queryable } from "../db/database.ts";
@@ -79,13 +79,20 @@ class RecordWriter {
   /** Replaces the record, and for a bike each record that belongs to it, with a tombstone. */
   async deleteRecord(type: RecordType, id: string): Promise<void> {
     if (type === "bike") await this.createChildTombstones(id);
+    await this.deleteRecords(type, [id]);
+  }
+
+  /** Replaces each record with a tombstone. A bike needs `deleteRecord`, for its children. */
+  async deleteRecords(type: RecordType, ids: string[]): Promise<void> {
     const table = getRecordTable(type);
-    const deletedRows = await this.transaction
-      .delete(table)
-      .where(scopeToUser(type, this.userId, eq(table.id, id)))
-      .returning(getRecordColumns(type));
-    this.trackRows(type, deletedRows);
-    await this.createTombstones(type, [id]);
+    for (const batch of splitIntoBatches(ids)) {
+      const deletedRows = await this.transaction
+        .delete(table)
+        .where(scopeToUser(type, this.userId, inArray(table.id, batch)))
+        .returning(getRecordColumns(type));
+      this.trackRows(type, deletedRows);
+    }
+    await this.createTombstones(type, ids);
   }
 
   /** Rolls back what `callback` wrote when it throws, and leaves the transaction usable. */

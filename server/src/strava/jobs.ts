@@ -8,8 +8,10 @@ const MAX_ATTEMPT_COUNT = 12;
 
 export const importJobSchema = object({
   userId: string().required(),
-  /** Without it, the job reads the whole import window. */
+  /** Restricts the import to one activity. */
   activityId: string(),
+  /** Replaces the start of the regular import window. */
+  startedAfter: string(),
 });
 export type ImportJob = InferType<typeof importJobSchema>;
 

@@ -1,16 +1,6 @@
-import {
-  doublePrecision,
-  foreignKey,
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-} from "drizzle-orm/pg-core";
+import { index, integer, pgTable, text } from "drizzle-orm/pg-core";
 
 import { isoTimestamp } from "../columns.ts";
-import { serviceItems } from "./service.ts";
 import { defineUserIdColumn } from "./users.ts";
 
 /** A user's latest unfinished OAuth request. */
@@ -33,23 +23,4 @@ export const stravaConnections = pgTable(
     utcOffsetSec: integer(),
   },
   (table) => [index("strava_connections_athlete_index").on(table.athleteId)],
-);
-
-/** The hours since the last service that the user confirmed on disconnecting Strava. */
-export const confirmedServiceHours = pgTable(
-  "confirmed_service_hours",
-  {
-    userId: defineUserIdColumn(),
-    serviceItemId: uuid().notNull(),
-    hours: doublePrecision().notNull(),
-    confirmedAt: isoTimestamp().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.serviceItemId] }),
-    foreignKey({
-      name: "confirmed_service_hours_item_key",
-      columns: [table.userId, table.serviceItemId],
-      foreignColumns: [serviceItems.userId, serviceItems.id],
-    }).onDelete("cascade"),
-  ],
 );

@@ -1,0 +1,95 @@
+import {
+  authorizeStravaEndpoint,
+  connectStravaEndpoint,
+  disconnectStravaEndpoint,
+  getActivityAccess,
+  importStravaEndpoint,
+  mapStravaGearEndpoint,
+  type CarriedHours,
+  type GearTarget,
+  type ImportResult,
+} from "@detent/domain/api";
+import { buildDisconnectedIntegration } from "@detent/domain/imports";
+import { INTEGRATION_IDS } from "@detent/domain/records";
+import { buildCreatePatch, buildUpdatePatch } from "@detent/domain/sync";
+
+import type { AuthBrowser } from "@/platform/auth-browser";
+
+import { importHealthRides, type HealthAdapters } from "../health/import-health-rides";
+import type { RecordStore } from "../record-store";
+import type { Session } from "../session";
+
+/** Resolves to null when the user cancels on Strava's page. */
+export async function connectStrava(
+  { api, syncRecords }: Session,
+  authBrowser: AuthBrowser,
+): Promise<{ includesPrivateRides: boolean } | null> {
+  const { redirectUri } = authBrowser;
+  const { authorizationUrl } = await api.callEndpoint(authorizeStravaEndpoint, { redirectUri });
+  const returnUrl = await authBrowser.openUrl(authorizationUrl);
+  if (returnUrl === null) return null;
+
+  const { code, state = "", scope = "" } = Object.fromEntries(new URL(returnUrl).searchParams);
+  if (!code) return null;
+  await api.callEndpoint(connectStravaEndpoint, { code, state, scope });
+  await syncRecords();
+  return { includesPrivateRides: getActivityAccess(scope) === "all" };
+}
+
+/** Syncs before `sendRequest`, so that the server has every bike and rating, and after it, for the result. */
+async function runBetweenSyncs<Result>(
+  session: Session,
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
+  await session.syncRecords();
+  const result = await sendRequest();
+  await session.syncRecords();
+  return result;
+}
+
+export function importStravaRides(session: Session): Promise<ImportResult> {
+  return runBetweenSyncs(session, () => session.api.callEndpoint(importStravaEndpoint, {}));
+}
+
+export async function mapStravaGear(
+  session: Session,
+  gearId: string,
+  target: GearTarget,
+): Promise<void> {
+  await runBetweenSyncs(session, () =>
+    session.api.callEndpoint(mapStravaGearEndpoint, target, gearId),
+  );
+}
+
+export async function disconnectStrava(
+  session: Session,
+  serviceItems: CarriedHours[],
+): Promise<void> {
+  await runBetweenSyncs(session, () =>
+    session.api.callEndpoint(disconnectStravaEndpoint, { serviceItems }),
+  );
+}
+
+/**
+ * Asks for permission, which each iPhone grants separately, then turns import on and imports.
+ * A failed authorization changes nothing.
+ */
+export async function startHealthImport(
+  session: Session,
+  adapters: HealthAdapters,
+): Promise<ImportResult | null> {
+  if (!(await adapters.health?.requestAuthorization())) {
+    return { importedCount: 0, errorCode: "health_unreadable" };
+  }
+  await session.store.savePatches([
+    buildCreatePatch("integration", buildDisconnectedIntegration("health")),
+    buildUpdatePatch("integration", INTEGRATION_IDS.health, { connected: true }),
+  ]);
+  return importHealthRides(session, adapters);
+}
+
+/** The rides that are already imported stay. */
+export function stopHealthImport(store: RecordStore): Promise<void> {
+  const fields = { connected: false, lastErrorCode: null };
+  return store.savePatches([buildUpdatePatch("integration", INTEGRATION_IDS.health, fields)]);
+}

@@ -1,0 +1,51 @@
+import {
+  deleteHealthWorkoutsEndpoint,
+  findDeletedWorkouts,
+  MAX_DELETED_WORKOUT_COUNT,
+  type Activity,
+  type SeenWorkout,
+} from "@detent/domain/imports";
+
+import { ConnectionError } from "../api-client";
+import type { Session } from "../session";
+
+/** Stored for each device, because another iPhone's Health store can hold other workouts. */
+const SEEN_WORKOUTS_KEY = "health/seen-workouts";
+
+/** Returns false when the server is unreachable. */
+async function sendDeletions(session: Session, workouts: SeenWorkout[]): Promise<boolean> {
+  const externalIds = workouts
+    .map(({ externalId }) => externalId)
+    .slice(0, MAX_DELETED_WORKOUT_COUNT);
+  try {
+    // The server needs the pending imports first: one of them can replace a deleted workout.
+    await session.syncRecords();
+    await session.api.callEndpoint(deleteHealthWorkoutsEndpoint, { externalIds });
+    await session.syncRecords();
+    return true;
+  } catch (error) {
+    if (error instanceof ConnectionError) return false;
+    throw error;
+  }
+}
+
+/** Reports the workouts that were deleted since the previous query. Offline, the next import repeats the report. */
+export async function reportDeletedWorkouts(
+  session: Session,
+  activities: Activity[],
+): Promise<void> {
+  const previousWorkouts = (await session.storage.readValue(SEEN_WORKOUTS_KEY)) as
+    SeenWorkout[] | null;
+  const workouts = activities.map(({ externalId, details }) => ({
+    externalId,
+    startAt: details.startAt,
+  }));
+  const deletedWorkouts = findDeletedWorkouts(previousWorkouts ?? [], workouts);
+
+  const isReported =
+    deletedWorkouts.length === 0 || (await sendDeletions(session, deletedWorkouts));
+  await session.storage.writeValue(
+    SEEN_WORKOUTS_KEY,
+    isReported ? workouts : [...workouts, ...deletedWorkouts],
+  );
+}

@@ -1,0 +1,11 @@
+export { normalizeName, type Activity, type ImportSource } from "./activity.ts";
+export type { BikeAssignment, GearMapping } from "./bike-assignment.ts";
+export * from "./device-patches.ts";
+export * from "./health-deletions.ts";
+export * from "./import-patches.ts";
+export * from "./protocol.ts";
+export * from "./provider-formats.ts";
+export type { RideLog } from "./ride-log.ts";
+export * from "./status.ts";
+export * from "./strava-removal.ts";
+export * from "./time-ranges.ts";
