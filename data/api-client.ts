@@ -5,7 +5,7 @@ import {
   type Endpoint,
 } from "@detent/domain/api";
 
-import type { Adapters } from "@/platform/adapters";
+import type { ApiTransport } from "@/platform/api-transport";
 
 const REQUEST_TIMEOUT_MS = ADVICE_TIMEOUT_MS + 5000;
 
@@ -25,7 +25,7 @@ function isErrorResponse(body: unknown): body is ApiErrorResponse {
 
 export class ApiClient {
   constructor(
-    private readonly adapters: Pick<Adapters, "apiUrl" | "fetch">,
+    private readonly transport: ApiTransport,
     private readonly credentials?: Credentials,
   ) {}
 
@@ -51,7 +51,7 @@ export class ApiClient {
     path: string,
     body: unknown,
   ): Promise<{ isOk: boolean; body: unknown }> {
-    const { apiUrl, fetch } = this.adapters;
+    const { apiUrl, fetch } = this.transport;
     const headers: Record<string, string> = { "Content-Type": "application/json" };
     if (this.credentials) headers.Authorization = `Bearer ${this.credentials.token}`;
     const signals = [AbortSignal.timeout(REQUEST_TIMEOUT_MS)];

@@ -1,3 +1,4 @@
+import type { ApiTransport } from "./api-transport";
 import type { AppearanceAdapter } from "./appearance";
 import type { AuthBrowser } from "./auth-browser";
 import type { BackgroundTaskAdapter } from "./background-task";
@@ -13,10 +14,7 @@ import type { SharingAdapter } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 
 /** Everything that the app needs from the device. An entry point creates it and hands it in. */
-export interface Adapters {
-  /** The API's base URL, without a trailing slash. */
-  apiUrl: string;
-  fetch: (url: string, init: RequestInit) => Promise<Response>;
+export interface Adapters extends ApiTransport {
   createId: () => string;
   getNow: () => Date;
   locale: DeviceLocale;
