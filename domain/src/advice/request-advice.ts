@@ -104,7 +104,8 @@ function validateAdvice(
   const blockingChanges = [...earlierBlockingChanges, ...proposal.blockingChanges];
   if (proposal.changes.length === 0 || (blockingChanges.length > 0 && !earlierRejection))
     return createRejection(describeRejectedChanges(blockingChanges), blockingChanges);
-  return buildProposal(context, proposal.changes, advice, blockingChanges);
+  const conclusion = { ...advice, text: advice.expectedFeel };
+  return buildProposal(context, proposal.changes, conclusion, blockingChanges);
 }
 
 /**

@@ -20,6 +20,8 @@ const NO_CHANGE_TEXTS = {
     "Every change that would help is at its limit, rode worse before, or isn’t on this damper. Check your sag and tyre pressures, and whether a service is due. If those are fine, ask a suspension tuner about the damper’s tune.",
 };
 
+const INFERENCE_NOTE = "I’ve gone by a few clues in what you said, so treat this one as a test.";
+
 export function toProposedChange({ adjustment }: RankedChange): ProposedChange {
   const { component, adjuster, to, reason } = adjustment;
   return { componentId: component.id, adjuster: adjuster.name, to, reason };
@@ -42,10 +44,20 @@ function findServiceRecommendation(
   return { kind: "service", componentId: component?.id ?? null, text: fault.recommendation };
 }
 
-function explainNoChange(context: AdviceContext, { symptoms }: Diagnosis): string {
-  if (symptoms.length === 0) return NO_CHANGE_TEXTS.unknownSymptom;
-  const hasComponent = symptoms.some(({ ends }) => ends.some((end) => findComponent(context, end)));
-  return hasComponent ? NO_CHANGE_TEXTS.noCandidate : NO_CHANGE_TEXTS.missingComponent;
+function buildNoChangeConclusion(
+  context: AdviceContext,
+  { symptoms }: Diagnosis,
+  hasBlockedCandidate: boolean,
+): Conclusion {
+  if (symptoms.length === 0) return { kind: "none", text: NO_CHANGE_TEXTS.unknownSymptom };
+  for (const { symptom, ends } of symptoms) {
+    const [component] = ends.flatMap((end) => findComponent(context, end) ?? []);
+    if (!component) continue;
+    if (symptom.recommendationAtLimit && !hasBlockedCandidate)
+      return { kind: "service", componentId: component.id, text: symptom.recommendationAtLimit };
+    return { kind: "none", text: NO_CHANGE_TEXTS.noCandidate };
+  }
+  return { kind: "none", text: NO_CHANGE_TEXTS.missingComponent };
 }
 
 function joinUniqueSentences(sentences: readonly string[]): string {
@@ -64,12 +76,18 @@ export function buildConclusion(
     return { kind: "none", text: NO_CHANGE_TEXTS.tires };
 
   const diagnosis = buildDiagnosis(context, observations);
-  const changes = selectChanges(rankChanges(context, diagnosis, trials));
-  if (changes.length === 0) return { kind: "none", text: explainNoChange(context, diagnosis) };
+  const rankings = rankChanges(context, diagnosis, trials);
+  const changes = selectChanges(rankings);
+  if (changes.length === 0)
+    return buildNoChangeConclusion(context, diagnosis, rankings.flat().length > 0);
+
+  const expectedFeels = changes.map(({ symptom }) => symptom.expectedFeel);
   return {
     kind: "changes",
     changes: changes.map(toProposedChange),
-    expectedFeel: joinUniqueSentences(changes.map(({ symptom }) => symptom.expectedFeel)),
+    expectedFeel: joinUniqueSentences(
+      diagnosis.isRecognized ? expectedFeels : [INFERENCE_NOTE, ...expectedFeels],
+    ),
     tradeOff: joinUniqueSentences(
       changes.map(({ candidate }) => CHANGE_TYPES[candidate.type].tradeOff),
     ),

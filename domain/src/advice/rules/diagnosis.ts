@@ -1,6 +1,5 @@
 import type { SuspensionKind } from "../../records/index.ts";
 import type { AdviceContext } from "../model.ts";
-import { FALLBACK_SYMPTOMS } from "./facts/hints.ts";
 import {
   collectConditions,
   ENDS,
@@ -9,6 +8,7 @@ import {
   listSelectedEnds,
 } from "./observations.ts";
 import { SYMPTOMS } from "./symptoms/index.ts";
+import { INFERRED_SYMPTOMS } from "./symptoms/inferred.ts";
 import type { Observation, ObservationId, Symptom } from "./types.ts";
 
 export interface Diagnosis {
@@ -16,7 +16,7 @@ export interface Diagnosis {
   symptoms: { symptom: Symptom; ends: SuspensionKind[] }[];
   /** The facts and symptoms that hold at each end. */
   conditions: Record<SuspensionKind, ReadonlySet<ObservationId>>;
-  /** False when `symptoms` is empty or comes from FALLBACK_SYMPTOMS. */
+  /** False when `symptoms` is empty or comes from INFERRED_SYMPTOMS. */
   isRecognized: boolean;
 }
 
@@ -68,13 +68,13 @@ function listSymptoms(conditions: Diagnosis["conditions"]): Diagnosis["symptoms"
   })).filter(({ ends }) => ends.length > 0);
 }
 
-function addFallbackSymptom(conditions: Set<ObservationId>, end: SuspensionKind): void {
-  const fallback = FALLBACK_SYMPTOMS.find(
+function addInferredSymptom(conditions: Set<ObservationId>, end: SuspensionKind): void {
+  const inferred = INFERRED_SYMPTOMS.find(
     ({ facts, id }) =>
-      hasAnyCombination(conditions, [facts]) &&
+      facts.every((fact) => conditions.has(fact)) &&
       listPossibleSymptoms(end).some((symptom) => symptom.id === id),
   );
-  if (fallback) conditions.add(fallback.id);
+  if (inferred) conditions.add(inferred.id);
 }
 
 export function buildDiagnosis(
@@ -91,6 +91,6 @@ export function buildDiagnosis(
   };
 
   const isRecognized = listSymptoms(conditions).length > 0;
-  if (!isRecognized) for (const end of selectedEnds) addFallbackSymptom(conditions[end], end);
+  if (!isRecognized) for (const end of selectedEnds) addInferredSymptom(conditions[end], end);
   return { symptoms: listSymptoms(conditions), conditions, isRecognized };
 }

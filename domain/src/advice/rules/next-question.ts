@@ -1,5 +1,5 @@
-import { countQuestions, MAX_QUESTION_COUNT, type AdviceContext } from "../model.ts";
 import { findSetupValue } from "../../setup/index.ts";
+import { countQuestions, MAX_QUESTION_COUNT, type AdviceContext } from "../model.ts";
 import { buildConclusion, type Conclusion } from "./conclusion.ts";
 import { buildDiagnosis } from "./diagnosis.ts";
 import { collectConditions } from "./observations.ts";
@@ -59,9 +59,8 @@ export function findNextQuestion(
   observations: readonly Observation[],
   trials: readonly RatedTrial[],
 ): Question | undefined {
+  if (countQuestions(context.messages) >= MAX_QUESTION_COUNT) return undefined;
   const conclusion = buildConclusion(context, observations, trials);
-  if (conclusion.kind === "service" || countQuestions(context.messages) >= MAX_QUESTION_COUNT)
-    return undefined;
 
   function canChangeConclusion({ topic, answers, end }: Question): boolean {
     if (topic === "symptom") return true;
@@ -75,7 +74,9 @@ export function findNextQuestion(
   const unaskedQuestions = listQuestions(context).filter(
     ({ id }) => !context.messages.some(({ questionId }) => questionId === id),
   );
-  return listQuestionTopics(context, observations)
+  const topics: QuestionTopic[] =
+    conclusion.kind === "service" ? ["fault"] : listQuestionTopics(context, observations);
+  return topics
     .flatMap((topic) => unaskedQuestions.filter((question) => question.topic === topic))
     .find((question) => !isAnswered(question, observations) && canChangeConclusion(question));
 }

@@ -35,10 +35,13 @@ const FIXED_QUESTIONS: readonly Omit<Question, "id">[] = [
     end: null,
     text: "Let’s rule out a fault. Have you noticed any of these?",
     answers: [
-      { label: "None of these" },
+      createAnswer("None of these", "faultsExcluded", /^(no|nope|nah|nothing|all good)$|^none\b/),
       createAnswer("Leaking oil", "oilLeak", /oil|wet/),
       createAnswer("Losing air", "airLoss", /^(the )?air/),
       createAnswer("Knocking or play", "play", /play\b/),
+      { label: "Creaking", observationId: "creak" },
+      { label: "Squelching", observationId: "squelch" },
+      createAnswer("Stuck down", "stuckDown", /stuck/),
       createAnswer("Dials do nothing", "noDamping", /^(the )?dial$/),
       createAnswer("It changed suddenly", "suddenChange", /sudden|overnight/),
     ],
@@ -58,7 +61,7 @@ const FIXED_QUESTIONS: readonly Omit<Question, "id">[] = [
     text: "Does the fork also dive under braking or on steeps?",
     answers: [
       createAnswer("Yes, it dives", "brakeDive", /^(yes|yeah|yep|yup|a bit|a little|sometimes)/),
-      { label: "No, it stays up" },
+      createAnswer("No, it stays up", "holdsHeight", /^(no|nope|nah|not really|never)\b/),
     ],
   },
   {

@@ -1,9 +1,6 @@
 import type { SuspensionKind } from "../../records/index.ts";
 import { NOT_SURE_REPLY, type AdviceContext } from "../model.ts";
-import { BIKE_FACTS } from "./facts/bike.ts";
-import { FEEL_FACTS } from "./facts/feel.ts";
-import { HINT_FACTS } from "./facts/hints.ts";
-import { SETTING_FACTS } from "./facts/settings.ts";
+import { BIKE_FACTS, COMPONENT_FACTS } from "./facts/index.ts";
 import { FAULTS } from "./faults/index.ts";
 import { findComponent, listSelectedEnds } from "./observations.ts";
 import { listQuestions, type Question } from "./questions.ts";
@@ -38,13 +35,7 @@ export function readText(
 ): Observation[] {
   const text = normalizeText(userText);
   const observations: Observation[] = [];
-  for (const { id, phrases } of [
-    ...SYMPTOMS,
-    ...FEEL_FACTS,
-    ...SETTING_FACTS,
-    ...HINT_FACTS,
-    ...FAULTS,
-  ]) {
+  for (const { id, phrases } of [...SYMPTOMS, ...COMPONENT_FACTS, ...FAULTS]) {
     for (const mention of findMentions(text, phrases)) {
       const observationId = getObservationId(id, mention);
       if (!observationId) continue;

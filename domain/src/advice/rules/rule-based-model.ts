@@ -43,6 +43,7 @@ export function listCandidateChanges(context: AdviceContext): ProposedChange[] {
 
 /** Lists the blocked changes that the rules would otherwise have proposed. */
 export function listExcludedChanges(context: AdviceContext): BlockedChange[] {
+  if (context.blockedChanges.length === 0) return [];
   return listSkippedChanges(rankConversationChanges(context));
 }
 

@@ -72,7 +72,33 @@ export type FactId =
   | "jolts"
   | "resists"
   | "strokeEnd"
-  | "bumps";
+  | "bumps"
+  | "lags"
+  | "quick"
+  | "returns"
+  | "stalls"
+  | "unpleasant"
+  | "upperBody"
+  | "effort"
+  | "travelMentioned"
+  | "remainder"
+  | "exhausted"
+  | "residue"
+  | "slidingPart"
+  | "control"
+  | "noEffect"
+  | "unloaded"
+  | "shortened"
+  | "airMentioned"
+  | "timeElapsed"
+  | "joint"
+  | "movement"
+  | "age"
+  | "gentleRiding"
+  | "excess"
+  | "ridingChanged"
+  | "holdsHeight"
+  | "faultsExcluded";
 
 export type FaultId =
   | "stuckDown"
@@ -84,10 +110,13 @@ export type FaultId =
   | "play"
   | "knock"
   | "noise"
+  | "clunk"
   | "noDamping"
   | "squelch"
   | "friction"
   | "wornPart"
+  | "unexplainedChange"
+  | "pressureDrop"
   | "suddenChange";
 
 export type ObservationId = SymptomId | FactId | FaultId;
@@ -162,6 +191,8 @@ export interface Symptom {
   /** Best first. */
   candidates: readonly CandidateChange[];
   expectedFeel: string;
+  /** The service recommendation for a component that has every candidate's adjuster at its limit. */
+  recommendationAtLimit?: string;
 }
 
 export type QuestionTopic =

@@ -5,7 +5,9 @@ import type { Fact } from "../types.ts";
 export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "jumps",
-    phrases: compilePhrases([/jump|lips?\b|take ?off|kicker|table ?top|tables|doubles|in the air/]),
+    phrases: compilePhrases([
+      /jump|lips?\b|take ?off|kicker|table|doubles|booter|step ups?\b|(?<!hangs )in the air/,
+    ]),
   },
   {
     id: "braking",
@@ -16,7 +18,7 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "cornering",
     phrases: compilePhrases([
-      /berm|corner|turns\b|g outs?\b|compressions|rollers|pump ?track|jump face/,
+      /berm|corner|(in|into|through|flat|tight|the|mid) turns?\b|g outs?\b|compressions|(a|every|each|big) compression\b|rollers|pump ?track|pumping\b(?! (it|up))|flow trail|jump face/,
     ]),
   },
   {
@@ -25,6 +27,7 @@ export const BIKE_FACTS: readonly Fact[] = [
       /pedalling|i pedal|pedal stroke|climb|uphill|sprint|out of the saddle|cranking|tarmac/,
       /(each|every) (stroke|turn of)|spin\w* (up|along)|seated|on the road/,
       /(stomp|stamp|push|mash|stand)\w* (on )?the pedals|power down|accelerat/,
+      /(each|every) (pedal|rev|crank)|under (power|load)|hills?\b/,
     ]),
   },
   {
@@ -49,6 +52,13 @@ export const BIKE_FACTS: readonly Fact[] = [
     ]),
   },
   {
+    id: "ridingChanged",
+    phrases: compilePhrases([
+      /(started|been|now|im) (\w+ )?(rid|hitt|do|go|gett|jump|rac)ing|(got|gotten) (faster|quicker|braver|heavier|lighter)/,
+      /(gained|put on|lost|shed) ~ (weight|kg|lb|kilo|pounds|stone)|moved to|new (trails|bike)|bike ?park|alps/,
+    ]),
+  },
+  {
     id: "hotWeather",
     phrases: compilePhrases([/heat|hot\b|scorch|[3-4]\d (c|degrees)\b/]),
   },
@@ -58,6 +68,7 @@ export const BIKE_FACTS: readonly Fact[] = [
       /(never|not) (been |had (a |it |them )?)?servic|no service|overdue|years? (since|without) ~ service/,
       /([4-9]|1\d|four|five|six|seven|eight|ten) (yr|year)s? old (fork|shock|bike|pike|fox|rockshox)/,
       /never (been )?(opened|rebuilt|apart|touched)|original (oil|seals)|last servic ~ (years|yrs)/,
+      /(years|yrs|seasons|ages) ~ (no|without a) service|(\d{3}|hundreds of) (hours|hrs)|unserviced/,
     ]),
   },
   {

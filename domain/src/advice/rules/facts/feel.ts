@@ -8,7 +8,7 @@ export const FEEL_FACTS: readonly Fact[] = [
     phrases: compilePhrases([
       /sags? ((is|are|was|all|seems|looks|about|set) )*(right|correct|fine|ok|good|perfect)/,
       /sag ~ (spot on|bang on|on the money|in range|dialled|dialed|checks out|to spec|by the book)/,
-      /(correct|right|recommended|proper) sag/,
+      /(?<!(get|near|reach) (the )?)(correct|right|recommended) sag/,
     ]),
   },
   {
@@ -54,6 +54,7 @@ export const FEEL_FACTS: readonly Fact[] = [
       /(beat|knock|kick|shak)\w* the \w+ out of|refus\w* to (move|budge|compress)|like a (rock|board|rod)/,
       /(hard|firm|solid) as\b|(rough|firm|hard) (ride|over)\b|(may|might) as well be ~ (rigid|locked|hardtail)/,
       /no suspension at all|like its locked|not (great|good|happy|nice) (on|over) (the )?(small|little)/,
+      /(straight|right) (up|through|into) my (back|arms|wrists|legs|hands|body)/,
     ]),
   },
   {
@@ -79,7 +80,7 @@ export const FEEL_FACTS: readonly Fact[] = [
     id: "bigHits",
     phrases: compilePhrases([
       /(big|bigger|large|larger|hard|sharp|fast|heavy|speed) (\w+ )?(hit|impact|rock|root|stuff|bump|edge)/,
-      /square edge|ledge|rock garden|chunk|landing|drops\b|(?<=at |high )speed\b|faster i go/,
+      /square|at pace|flat out|ledge|rock garden|chunk|landing|drops\b|(?<=at |high )speed\b|faster i go/,
       /step downs?|huck|pothole|boulder|baby ?heads|slabs?\b|(bigger|harder) (the|i) (hit|push|ride)/,
     ]),
   },
@@ -89,11 +90,12 @@ export const FEEL_FACTS: readonly Fact[] = [
       /(repeated|successive|consecutive|multiple|rapid|later|continuous) (\w+ )?(hit|bump|root|impact|step|ones)/,
       /in a row|in (quick )?succession|back to back|one after (another|the other)/,
       /(series|string|run|sequence|flight) of (\w+ )?(hit|bump|root|rock|step|stair)/,
-      /(with|after) (each|every) (hit|one)|by the (third|fourth|3 rd|4 th|last)/,
+      /with (each|every) (hit|one)|by the (third|fourth|3 rd|4 th|last|end of (a|the|each|every) (set|section))/,
       /after (a few|several|the first( few| couple)?) (hit|bump|root|one)/,
       /(set|row|bunch|sections?|long) (of )?(steps|stairs|hits|roots|whoops)|staircase/,
       /(second|third|fourth|2 nd|3 rd|next) (hit|one|bump|root|step)|starts (out |off )?(ok|fine|good|plush)/,
       /thick and fast|close together|closely spaced|rapid fire|machine gun|whoops|stutter/,
+      /(they|hits|bumps) (come|keep coming)|(fine|great|ok|good) on (a )?single|single ~ (fine|ok|great|no problem)|(sustained|continuous|prolonged|extended) (rough|chatter|chunk)/,
     ]),
   },
   {

@@ -11,6 +11,7 @@ export const SETTING_FACTS: readonly Fact[] = [
       /not (checked|pumped|had a pump|touched|set) ~ (pressure|air|months|ages|while|since)/,
       /im (about |nearly )?(1[0-6]\d (kg|kilo)|(2[3-9]|3\d)\d (lb|pound))/,
       /loaded (up|with)|\d+ (kg|lbs?) (extra|more)|extra (weight|\d+ (kg|lb))|panniers/,
+      /e ?bike|e ?mtb|trailer|towing|(1[6-9]|2\d) (stone|st)\b/,
     ]),
   },
   {
@@ -19,6 +20,8 @@ export const SETTING_FACTS: readonly Fact[] = [
       /(light|lighter|small|lightweight) (rider|lad|guy|girl)|featherweight|im (light|tiny)\b/,
       /daughter|son\b|previous owner|second ?hand|(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b/,
       /(hes|shes|owner|guy|mate) ~ heavier|borrowed|im (only )?[45]\d (kg|kilo)/,
+      /(is|shes|hes|weighs?|only|at) (about |only )?([2-5]\d (kg|kilo)|([6-9]\d|1[0-2]\d) (lb|pound))/,
+      /(off|from|for) (a|an|some|my) ~ (bigger|heavier|larger)|my (\d+ (year|yr) old|kids?|boy|lad|girl)\b(?! (seat|on|in|fork|shock|bike))/,
     ]),
   },
   {
@@ -57,6 +60,7 @@ export const SETTING_FACTS: readonly Fact[] = [
       /(fitted|went|swapped) ~ (heavier|stiffer|firmer) (spring|coil)/,
       /(so much|loads of|high|extra) (air|pressure)|pumped (it|the fork|the shock) up/,
       /over ?(did|done|inflat|pump)|too much (air|pressure)/,
+      /(bumped|went|gone|pumped|took) (it )?up (to |by )?\d+/,
     ]),
   },
   {
@@ -71,20 +75,22 @@ export const SETTING_FACTS: readonly Fact[] = [
     phrases: compilePhrases([
       /(added|fitted|stuffed|put|full of|maxed) ~ spacer/,
       /([3-7]|three|four|five|max|too many) (volume )?spacer/,
-      /wall\b|ramps? (up )?(too|so|really)|too progressive/,
+      /(hit|like|into)\w* a (\w+ )?wall|ramps? (up )?(too|so|really)|too progressive/,
     ]),
   },
   {
     id: "highPreload",
     phrases: compilePhrases([
       /(preload|collar) ~ (cranked|maxed|wound (right|all|fully))/,
-      /(cranked|maxed|(loads|lots|tons) of|([4-9]|four|five|six) turns) ~ (preload|collar)/,
+      /(cranked|maxed|(loads|lots|tons) of) ~ (preload|collar)/,
+      /([3-9]|three|four|five|six|seven|eight) (full )?turns ~ (preload|collar|spring|coil|sag)/,
+      /(preload|collar) ~ ([3-9]|three|four|five|six|seven|eight) (full )?turns/,
     ]),
   },
   {
     id: "reboundSlow",
     phrases: compilePhrases([
-      /(rebound|red dial) ~ (slow|closed|wound in|all the way in|tortoise|turtle)/,
+      /rebound ~ (slow|closed|(wound|right|fully|all the way) (in|on)\b|maxed|tortoise|turtle)/,
       /(slowed|closed|slow) (down )?(the |my )?rebound(?!.* still)/,
       /(run|set|running) ~ (everything|it|both) (really |fully )?slow|(added|more|lots of|loads of) rebound damping(?!.* still)/,
     ]),
@@ -92,23 +98,21 @@ export const SETTING_FACTS: readonly Fact[] = [
   {
     id: "reboundFast",
     phrases: compilePhrases([
-      /(rebound|red dial) ~ (fast\b|open|all the way out|rabbit|jackalope)/,
-      /(sped up|opened|fast) (the |my )?rebound(?!.* still)/,
-      /(sped|speeded|opened|backed) (the |my )?rebound(?!.* still)|damping ~ (wound|backed|turned) (right )?off/,
+      /rebound ~ (fast\b|open|(wound|right|fully|all the way) (out|off)|rabbit|hare|jackalope)/,
+      /(sped|sped up|speeded|opened|backed|fast) (the |my )?rebound(?!.* still)|damping ~ (wound|backed|turned) (right )?off/,
     ]),
   },
   {
     id: "compressionOpen",
-    phrases: compilePhrases([
-      /(compression|blue dial) ~ (open|backed (right )?off|all the way out)/,
-    ]),
+    phrases: compilePhrases([/compression ~ (open|backed (right )?off|all the way out)/]),
   },
   {
     id: "compressionClosed",
     phrases: compilePhrases([
-      /(compression|blue dial) ~ (closed|cranked|maxed|wound (right )?in|all the way in)/,
+      /compression ~ (closed|cranked|maxed|(wound|right|fully|all the way) (in|on|up)\b)/,
       /(closed|cranked|added|wound (in|on)) ~ compression/,
       /(lots|loads|tons|plenty) of compression/,
+      /over ?damped|(lever|switch) ~ (on|in) (the )?(firm|climb|pedal|middle)|in (firm|climb|pedal) mode/,
     ]),
   },
 ];

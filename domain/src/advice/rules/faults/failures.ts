@@ -1,6 +1,9 @@
 import { compilePhrases } from "../text/phrases.ts";
 import type { Fault } from "../types.ts";
 
+const AIR_LOSS_RECOMMENDATION =
+  "Losing air within a ride or a few days means a leaking valve or seal, so any setting would drift. Have the air spring serviced. A slightly lower reading each time you attach the pump is normal.";
+
 export const FAILURES: readonly Fault[] = [
   {
     id: "stuckDown",
@@ -15,6 +18,9 @@ export const FAILURES: readonly Fault[] = [
       /(pull|yank) (it|them|the \w+) (back )?(up|out|apart) ~ (hand|full|extend)/,
       /(down|low|short|in|travel|compressed) (even )?(when|after) (im not on|im off|i get off)/,
       /(not|never|no longer) (com|go|return|spring)\w* (back )?all the way|pull ~ out by hand/,
+      /(not|never) (bring|get) it (back|up)|(air|pump) ~ not (raise|lift|extend)|sits? (at|on) the (bottom|bumper|stop)/,
+      /sucked in|suck down/,
+      /suck\w* (itself|themselves)/,
     ]),
     recommendation:
       "If it stays short with no weight on it, air is trapped inside at high pressure. Don’t open it or unscrew the air can: it can come apart with enough force to injure you. Stop riding it and take it to a suspension mechanic.",
@@ -46,19 +52,27 @@ export const FAILURES: readonly Fault[] = [
   {
     id: "airLoss",
     phrases: compilePhrases([
-      /(los(es|ing|t|e)|leak\w*) (all |its |the |about |some |like |\d+ )*(air|pressure|psi)(?!.* the pump)/,
+      /(los(es|ing|t|e) all|keeps losing|leak\w*|dump\w*) (all |of |its |the )*(air|pressure)/,
       /air ~ (leak|escap)|slow leak|(not|never) (hold|keep)\w* (its |any )?(air|pressure)/,
-      /pressure (keeps |has |is )?(drop|fall|going down)|drops (about |like )?\d+ psi|deflat/,
+      /pressure keeps (drop|fall|going down)|deflat/,
       /(flat|soft|low|empty|down) (again|overnight|by (the )?(morning|next))/,
       /((?<!arm )pump|top\w* (it |them )?(up|off)|add\w* air|needs? air|reinflat) ~ (every|each|after one) (single |other )?(ride|day|morning|lap)/,
       /keep (having to )?(pump|topp?|add\w* air)|hiss ~ valve|valve ~ (hiss|leak|bubbl)/,
       /(down|dropped|drops|back) to \d+ (psi )?(after|by|within|overnight|in a)|by \w+ its (at|down to) \d+/,
       /(goes|gone|went|going) (completely |totally )?flat|soapy|(softer|lower) ~ (as the ride goes|by the end of (a|the|each|every) ride)/,
-      /ps+h+t|pf+t|whoosh|all (the|its) air (came|went|blew)/,
+      /ps+h+t?\b|pf+t|whoosh|all (the|its) air (came|went|blew)/,
+    ]),
+    recommendation: AIR_LOSS_RECOMMENDATION,
+  },
+  {
+    id: "pressureDrop",
+    phrases: compilePhrases([
+      /los(es|ing|t|e) (its |the |about |some |like |half |\d+ )*(air|pressure|psi)(?!.* the pump)/,
+      /pressure (has |is )?(drop|fall|going down)|drops (about |like )?\d+ psi/,
+      /\d\d+ (psi )?(by|after|within|the next|next) (the |a |an |one |two |\d )?(\w*days?|morning|end|week|rides?|hours?)\b/,
     ]),
     unless: ["coldWeather"],
-    recommendation:
-      "Losing air within a ride or a few days means a leaking valve or seal, so any setting would drift. Have the air spring serviced. A slightly lower reading each time you attach the pump is normal.",
+    recommendation: AIR_LOSS_RECOMMENDATION,
   },
   {
     id: "noDamping",
@@ -75,6 +89,7 @@ export const FAILURES: readonly Fault[] = [
       /(lockout|lever|switch|dial).{0,60}(same|identical) (either way|in (every|all|both|any)|on or off|locked or)/,
       /dead (spot|zone|band)|(no|zero) resistance|free (stroke|travel|movement)|before the damping/,
       /(still|even) ~ (moves|compresses|bobs|soft) ~ (when|while|fully) locked/,
+      /rebound ~ (fully (closed|slow|in)|all the way (in|closed|slow)|full slow|maxed).{0,30} still ~ (pogo|bounc|fast|spring|top)/,
     ]),
     recommendation:
       "A damping dial or lockout that does nothing from end to end means the damper has lost its oil or pressure. Clicks can’t help until it’s been serviced.",

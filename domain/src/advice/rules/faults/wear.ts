@@ -29,8 +29,8 @@ export const WEAR_FAULTS: readonly Fault[] = [
       /(play|slop|wiggle) (in|at|between|when)|(has|some|of|got|free|developed|theres|feel) (play|slop)\b/,
       /(bush|bearing|pivot|mount|eyelet|hardware|axle|lowers) ~ (play\b|worn|loose|shot\b|wobbl|rock back)/,
       /(worn|loose) (bush|bearing|pivot|axle)|lift ~ (saddle|seat)/,
-      /(lift|pick) ~ by the (saddle|seat)|side to side (play|movement)|(wheel|swingarm) (moves|rocks) side to side|(back and forth|fore and aft) (play|movement)/,
-      /(legs?|lowers|stanchion|fork|wheel|shock) ~ (mov|rock|wobbl|wiggl|shift) ~ (back and for|fore|sideways|in the (lowers|frame))/,
+      /(lift|pick) ~ by the (saddle|seat)|(lift|pick)\w* (up )?the (bike|back|rear) ~ (cl[uo]nk|click|drops)|side to side (play|movement)|(wheel|swingarm) (moves|rocks) side to side|back and forth (play|movement)/,
+      /(legs?|lowers|stanchion|fork|wheel|shock) ~ (mov|rock|wobbl|wiggl|shift) ~ (back and forth|sideways|in the (lowers|frame))/,
       /sloppy|wags?\b|waggl/,
       /somethings? (is )?(loose|not (done up|tight))|tyre ~ rub\w* ~ (stays?|frame) ~ corner|bendy|hinge in/,
     ]),
@@ -43,17 +43,6 @@ export const WEAR_FAULTS: readonly Fault[] = [
     recommendation: WORN_PARTS_RECOMMENDATION,
   },
   {
-    id: "noise",
-    phrases: compilePhrases([
-      /cl[uo]nk|rattl\w* (noise|sound|inside|from)|something (is )?loose/,
-      /noises?\b|noisy|(mak|made|hear) ~ sound|wheez|honk|squeak|squeal|whistl|hiss/,
-      /sounds? (like (a|an|some)|wet|awful|horrible|weird|odd|rough)/,
-    ]),
-    unless: ["kickback", "bottoming", "travelFull"],
-    recommendation:
-      "No setting cures a noise. A steady hiss as it extends is only the damper working. For anything else, check that the axles, headset and shock bolts are tight, and have a mechanic listen if it’s still there.",
-  },
-  {
     id: "friction",
     phrases: compilePhrases([
       /stiction|sticky(?! (tyre|mud|rubber|compound))|notchy|gritty|seiz|bind(s|ing)/,
@@ -64,25 +53,18 @@ export const WEAR_FAULTS: readonly Fault[] = [
       /even with (no|zero|all (of )?the) (air|pressure)|even (when )?(deflated|empty)/,
       /(not|never) (move|compress|budge) at all|frozen solid/,
       /full of (sand|grit|gravel|water)|sandpaper|graunch|grind(s|ing)\b(?! up)|scratchy/,
+      /(takes|needs) a (\w+ )?(shove|push|tug|thump) (before|to)|stick slip|(then|and) (goes|moves|drops|lets go) (all at once|in one go)/,
     ]),
     impliedBy: [
       ["serviceOverdue", "harshness"],
       ["serviceOverdue", "smallBumpHarshness"],
       ["serviceOverdue", "soreHands"],
+      ["serviceOverdue", "resists"],
+      ["serviceOverdue", "recentOnset"],
     ],
     unless: ["coldWeather"],
     recommendation:
       "That sounds like friction from dry seals, old oil or tight bushings. Softer settings would only hide it and cost you support. Have it serviced, then check your sag and tune from there.",
-  },
-  {
-    id: "wornPart",
-    // These parts come up only when one is suspect, or to say that it is not.
-    phrases: compilePhrases([
-      /(?<!(new|fresh|checked|replaced|greased|from|to|against) (the )?)(seals?|wipers?|bush(es|ings?)|bearings?|pivots?|headset|valve core)\b(?! ~ (tight|new|clean|checked|done|replaced))/,
-      /knackered|shagged|is it (broken|blown|dead)|warranty|rust|corro|milky|water (in|got in)/,
-    ]),
-    recommendation:
-      "That sounds like a worn or failing part, which no setting makes up for. Have a mechanic check it, then tune from there.",
   },
   {
     id: "suddenChange",
@@ -91,16 +73,9 @@ export const WEAR_FAULTS: readonly Fault[] = [
       /(went|gone|became|turned) (\w+ )?(soft|hard|stiff|solid|harsh|bouncy) ~ (sudden|overnight|mid ride)/,
       /changed (suddenly|overnight)/,
       /(?<!ears )(pop|bang|crack|snap) and (then |now |a hiss|it went)/,
+      /heard? (a|it|something) (\w+ )?(pop|crack|snap|ping|go\b)|something (went|let go|popped|snapped|gave)/,
     ]),
-    impliedBy: [["recentOnset", "settingsUnchanged"]],
-    unless: [
-      "coldWeather",
-      "hotWeather",
-      "tiresSuspected",
-      "softSpringLikely",
-      "firmSpringLikely",
-      "jumps",
-    ],
+    unless: ["coldWeather", "hotWeather", "tiresSuspected"],
     recommendation:
       "When the feel changes suddenly and the settings haven’t, something has usually failed inside. Check that the lockout is open and the pressure is where you left it. If both are, have a mechanic look at it.",
   },

@@ -13,6 +13,7 @@ export const BUCKING: Symptom = {
     /(saddle|seat) ~ (smack|hit|slap|kick|whack)\w* (me|my)/,
     /(back|rear|tail) ~ (pass me|past me|higher than|lifts|goes (up|high)|in the air|flip)/,
     /front wheel first|land\w* (on the |on my )?nose|rotat\w* (me )?forward|lawn dart/,
+    /land\w* (on )?(the |my )?front wheel|(saddle|seat) ~ (arse|ass|bum|butt|backside)\b/,
   ]),
   impliedBy: [
     ["pitchedForward", "jumps"],
@@ -63,6 +64,7 @@ export const KICKBACK: Symptom = {
     /(kick|launch|bounc|throw|lift|pop)\w* (me )?(right )?(off|out of) (the|my) (saddle|seat)/,
     /(rip|tear|yank|push|blow|bounc)\w* (my )?hands off|recoil/,
     /(shov|push|punch|throw|fir(e|ing))\w* (me|my \w+|the bars) back|back at me|(fork|shock|its) (is )?too (quick|fast)/,
+    /(cl[uoa]nk|knock|thunk|bang|tap) ~ (the top\b|manual|wheelie)|(manual|wheelie) ~ (cl[uoa]nk|thunk)/,
   ]),
   supersededBy: ["bucking"],
   questions: ["fault"],
@@ -110,4 +112,6 @@ export const POGO: Symptom = {
     CORRECT_SHALLOW_SAG,
   ],
   expectedFeel: "Ride off a kerb: it should compress, come back once and settle.",
+  recommendationAtLimit:
+    "There’s no more rebound damping to add. If it still bounces, the damper has lost its oil or needs a firmer tune for your weight. Have a suspension mechanic check it.",
 };

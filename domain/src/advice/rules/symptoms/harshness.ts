@@ -1,3 +1,4 @@
+import { CHANGE_TYPES } from "../change-types.ts";
 import { compilePhrases } from "../text/phrases.ts";
 import type { CandidateChange, Symptom } from "../types.ts";
 import { HARSHNESS_CAUSES, KEEP_BOTTOMING_RESISTANCE } from "./shared-candidates.ts";
@@ -62,11 +63,17 @@ export const SORE_HANDS: Symptom = {
     ...HARSHNESS_CAUSES,
     {
       type: "firmerSpring",
-      when: ["brakeDive", "tooSoft"],
+      when: ["brakeDive", "tooSoft", "givesWay"],
+      unless: ["sagShallow", "refusesFirmerSpring"],
       reason:
         "The fork rides low, where the spring is firm and your weight is on your hands. Firmer will feel softer.",
     },
-    { ...SOFTEN_SPRING, unless: ["sagCorrect", "manySpacers"] },
+    // Less air is worse for a fork that rides low, so it needs a sign that the spring is too firm.
+    {
+      ...SOFTEN_SPRING,
+      when: ["holdsHeight", "travelUnused", "harshness", "firmSpringLikely", "springRaised"],
+      unless: ["sagCorrect", "manySpacers", ...CHANGE_TYPES.softerSpring.contraindications],
+    },
     REDUCE_RAMP,
     ...REDUCE_DAMPING,
     {
@@ -112,5 +119,6 @@ export const TOO_FIRM: Symptom = {
     ...REDUCE_DAMPING,
     SOFTEN_SPRING,
   ],
-  expectedFeel: "Feel for a wheel that moves out of the way, and check the O-ring afterwards.",
+  expectedFeel:
+    "Make sure any lockout is open. Feel for a wheel that moves out of the way, and check the O-ring afterwards.",
 };

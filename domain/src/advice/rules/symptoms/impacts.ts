@@ -8,6 +8,13 @@ const OPEN_HSC: CandidateChange = {
     "The damper can’t pass oil fast enough on a sharp hit, so the force comes through to you.",
 };
 
+const REDUCE_STEEP_RAMP: CandidateChange = {
+  type: "lessProgression",
+  when: ["manySpacers"],
+  unless: ["travelFull"],
+  reason: "The spring ramps up so steeply that a big hit meets a wall before the travel is used.",
+};
+
 export const BIG_HIT_HARSHNESS: Symptom = {
   id: "bigHitHarshness",
   phrases: compilePhrases([
@@ -16,7 +23,6 @@ export const BIG_HIT_HARSHNESS: Symptom = {
   ]),
   impliedBy: [
     ["harshness", "bigHits"],
-
     ["soreHands", "bigHits"],
   ],
   supersededBy: ["packing", "bottoming", "coldWeather", "squareEdgeKick", "kickback"],
@@ -38,13 +44,7 @@ export const BIG_HIT_HARSHNESS: Symptom = {
       reason:
         "You’re using all the travel, so that jolt is the end of it. More damping slows the hit first.",
     },
-    {
-      type: "lessProgression",
-      when: ["manySpacers"],
-      unless: ["travelFull"],
-      reason:
-        "The spring ramps up so steeply that a big hit meets a wall before the travel is used.",
-    },
+    REDUCE_STEEP_RAMP,
     { ...OPEN_HSC, unless: ["travelFull"] },
     { type: "lessProgression", reason: "Less ramp lets a big hit use the end of the travel." },
     { type: "softerSpring", reason: "A softer spring gives a big hit more room." },
@@ -63,7 +63,7 @@ export const SQUARE_EDGE_KICK: Symptom = {
   end: "shock",
   otherEndSymptom: "bigHitHarshness",
   phrases: compilePhrases([
-    /kick(s|ed|ing|y)\b(?! back| in\b)/,
+    /kick(s|ed|ing|y)\b(?! back| in\b(?! the))/,
     /(hang|hung|hook)\w* up|(snag|catch|stall) ~ (square|edge|root|rock|ledge)/,
     /(hook|snag|hang)(s|ing|ging)? on|dragging an anchor|square wheel/,
   ]),
@@ -73,6 +73,7 @@ export const SQUARE_EDGE_KICK: Symptom = {
     OPEN_CLIMB_SWITCH,
     CORRECT_DEEP_SAG,
     CORRECT_SHALLOW_SAG,
+    REDUCE_STEEP_RAMP,
     OPEN_HSC,
     { type: "fasterLsr", reason: "A faster return has the travel ready for the next edge." },
     { type: "softerSpring", reason: "A softer spring lets the wheel lift over the edge." },

@@ -40,7 +40,7 @@ export const PEDAL_STRIKES: Symptom = {
   phrases: compilePhrases([
     /(pedal|crank|rock) ?strik/,
     /(pedals|cranks?|chainring|bash ?guard|bottom bracket|bb|motor) ~ (hit|clip|catch|smack|scrap|strik|smash|drag|clout|low)/,
-    /(hit|clip|catch|smack|scrap|strik|smash|bash|clout|bang|whack)\w* (my |the |a )?(pedal|crank|chainring)/,
+    /(hit|clip|catch|smack|scrap|strik|smash|bash|clout|bang|whack|tag|drag|ground)\w* (my |the |a )?(pedal|crank|chainring)/,
   ]),
   questions: ["fault", "sag"],
   candidates: [

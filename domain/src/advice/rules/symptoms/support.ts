@@ -12,6 +12,7 @@ export const BRAKE_DIVE: Symptom = {
     /(brakes?|braking|anchors)\b ~ (fold|collaps|disappear|sink|dip|plung|eats|uses)/,
     /(fork|front) ~ (fold|collaps|plung|tuck|sank|caves|buckl)/,
     /(low|deep|sink) ~ (on|in|down) (the )?steep/,
+    /jack ?knif|(head angle|geometry|geo) ~ steep(ens|er)|tucks? under/,
   ]),
   impliedBy: [
     ["braking", "givesWay"],
@@ -49,11 +50,12 @@ export const WALLOW: Symptom = {
   end: "shock",
   otherEndSymptom: "brakeDive",
   phrases: compilePhrases([
-    /wallow|hammock|sofa|couch|water ?bed|mattress|boat|barge|squat|unsupport/,
+    /wallow|hammock|sofa|couch|water ?bed|mattress|boat|barge|cadillac|armchair|squat|unsupport/,
     /(no|zero|lacks?|lacking|more|not (enough|much)|poor|little) (of |any |in )?(mid ?stroke |mid )?(support|platform)/,
     /(no|through the|soft|weak|lacks?) mid ?(stroke|travel)|nothing to push (against|off|on)/,
     /(collaps|fold|sink|squash|squish|fall|mush|gives? way) ~ (berm|corner|turn|compression|g out|pump|middle)/,
     /(nothing|hole|hollow|dead|falls?) (in|through) the mid|trap ?door|mid ?stroke ~ (soft|weak|lack|missing|non ?existent|vague)/,
+    /through the mid(dle)?\b/,
   ]),
   impliedBy: [
     ["cornering", "givesWay"],
@@ -102,7 +104,10 @@ export const TOO_SOFT: Symptom = {
     /(kids?|child|baby|shotgun) seat|low ?rider|slammed\b|noodl|pillow|blancmange|jelly/,
     /like ~ flat (rear |back |front )?tyre/,
   ]),
-  impliedBy: [["springReduced", "feelsWorse"]],
+  impliedBy: [
+    ["springReduced", "feelsWorse"],
+    ["givesWay", "harshness"],
+  ],
   supersededBy: ["packing"],
   questions: ["fault", "sag"],
   candidates: [

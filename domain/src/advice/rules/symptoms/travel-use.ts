@@ -18,6 +18,8 @@ export const BOTTOMING: Symptom = {
     /(no|zero) (travel|suspension|stroke) left|nothing (left|in reserve)|tyre ~ (hits|buzz\w*|rubs) ~ (seat|saddle|frame|crown)/,
     /(too easy|too easily|so easy) to (use|get|reach)|hard stop|slams? (shut|home|down)/,
     /more ~ (in reserve|end stroke|bottom out)|hits? the end\b|(finds?|reach\w*) the end of/,
+    /through (it all|the lot|everything)|us\w* (up )?(all|the whole) ~ on (every|small|tiny|little)/,
+    /(to|on|onto|into) the (bumper|bump ?stop|stops)\b/,
   ]),
   impliedBy: [
     ["givesWay", "bigHits"],

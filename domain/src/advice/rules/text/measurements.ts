@@ -21,7 +21,7 @@ const FIGURE = compilePhrases([
   /(?<=\bsag (is |at |of |about |around |its ){0,3})\d+\b(?! (psi|bar|click|kg|lb))/,
 ]);
 const TOPIC =
-  /\b(?:(?<sag>sag(?:s|ging)?)|us(?:e|es|ed|ing)|o ring|(?<=percent (?:\w+ ){0,2})travel)\b/g;
+  /\b(?:(?<sag>sag(?:s|ging)?)|us(?:e|es|ed|ing)|o ring|(?<=percent (?:\w+ ){0,2})(?:travel|stroke))\b/g;
 const TARGET_PREFIX =
   /\b(?:should|wants?|recommend\w*|target|says|supposed|meant|aim\w*|instead of|out of|was|from)(?: \w+){0,2} $/;
 const SPECIFICATION_SUFFIX = /^ (?:travel )?(?:fork|shock|stroke|bike|hardtail)\b/;
@@ -42,7 +42,9 @@ function findTopic(
           : text.slice(endIndex, match.index),
       isBefore: match.index < startIndex,
     }))
-    .filter(({ separator, isBefore }) => !(isBefore ? /\n/ : /\n|,| and | but /).test(separator))
+    .filter(
+      ({ separator, isBefore }) => !(isBefore ? /\n| only / : /\n|,| and | but /).test(separator),
+    )
     .sort((left, right) => left.separator.length - right.separator.length)[0];
   if (!nearestTopic) return undefined;
   return nearestTopic.isSag ? "sag" : "travel";

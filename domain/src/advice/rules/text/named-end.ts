@@ -2,12 +2,17 @@ import type { SuspensionKind, TuneEnd } from "../../../records/index.ts";
 import { compilePhrases, isPraised } from "./phrases.ts";
 
 const END_PHRASES: readonly (readonly [TuneEnd, RegExp])[] = [
-  ["fork", compilePhrases([/(fork|front|pike|lyrik|zeb|yari|boxxer|reba|mezzer|mattoc)\b/])],
+  [
+    "fork",
+    compilePhrases([
+      /(fork|(?<!(over|off|out) the |land\w* on the )front|pike|lyrik|zeb|yari|boxxer|reba|mezzer|mattoc)\b/,
+    ]),
+  ],
   [
     "shock",
     compilePhrases([
-      /(shock(?! pump)|rear|tail|deluxe|monarch|vivid|dhx)\b/,
-      /((?<=the |out |^|, |but )back|back (end|wheel|tyre))\b/,
+      /((?<!\ba |the full )shock(?! pump| wave)|rear|tail|deluxe|monarch|vivid|dhx)\b/,
+      /((?<=the |out |^|, |but )back(?! (home|to|then|when|off|down|and|of the)\b)|back (end|wheel|tyre))\b/,
     ]),
   ],
   ["both", compilePhrases([/(both|neither|each end|either end|whole bike)\b/])],

@@ -1,49 +1,4 @@
-/** Each canonical word with its contractions, synonyms and common misspellings. */
-const WORD_VARIANTS: Record<string, string> = {
-  not: "dont doesnt dosent dosnt didnt isnt arent wasnt werent wont cant cannot couldnt wouldnt aint hasnt havent",
-  and: "n",
-  fork: "forks frok",
-  shock: "shocks shok shox",
-  front: "fronts frnt",
-  rear: "rears backend rearend",
-  back: "backs",
-  sag: "sagg",
-  travel: "travle trvel",
-  tyre: "tyres tire tires",
-  spacer: "spacers token tokens",
-  dial: "dials knob knobs clicker clickers adjuster adjusters",
-  stanchion: "stanchions stantion stantions stanchon stancion stansion",
-  pressure: "pressures presure preasure pressue",
-  rebound: "rebond reboud rebount lsr hsr",
-  compression: "compresion comp lsc hsc",
-  damping: "dampening",
-  bottoming: "botoming bottomming bottomin bottiming bottomning",
-  bottoms: "botoms bottems bottums",
-  harsh: "harsch hrash harsg",
-  stiff: "stif",
-  bouncy: "bouncey bouncie bounsy",
-  diving: "diveing divin",
-  wallows: "wollows walows",
-  chatter: "chater",
-  braking: "breaking brakeing",
-  brakes: "breaks",
-  pedal: "peddle",
-  pedals: "peddles",
-  pedalling: "pedaling peddling",
-  losing: "loosing",
-  loses: "looses",
-  leaking: "leeking",
-  creaking: "creeking",
-  disappears: "dissapears dissappears disapears",
-  through: "thru",
-  percent: "pct pc",
-};
-
-const CANONICAL_WORDS = new Map(
-  Object.entries(WORD_VARIANTS).flatMap(([word, variants]) =>
-    variants.split(" ").map((variant) => [variant, word]),
-  ),
-);
+import { getCanonicalWord } from "./spelling.ts";
 
 /** Applied in order, after the words are canonical. */
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
@@ -62,10 +17,25 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(arse|ass|tail) end\b/g, "rear"],
   [/\b(oring|zip ?tie|(travel|sag|rubber) (ring|band)|travel indicator)\b/g, "o ring"],
   [/\bfront (shock|suspension)\b/g, "fork"],
-  [/\b(fork|front) (and |or )?(the )?(shock|rear)\b|\bfront (and|or) back\b/g, "both"],
+  [/\b(fork|front) (and |or )?(the )?(shock|rear)\b|\bfront (and|or|to) (back|rear)\b/g, "both"],
   [/\b(shock|rear) (and|or) (the )?(fork|front)\b/g, "both"],
   [/\b(bottom|top|wash|nose)(out|div)/g, "$1 $2"],
   [/\block out\b/g, "lockout"],
+  [/\bred (dial|one)\b/g, "rebound dial"],
+  [/\bblue (dial|one)\b/g, "compression dial"],
+  [
+    /\b(is|are|its|was|sags?|feels?) (bang|dead) on\b(?! (the|jump|root|land|small))/g,
+    "$1 spot on",
+  ],
+  [
+    /\b(backwards? and forwards?|forwards? and back(wards?)?|fore (and )?aft|to and fro)\b/g,
+    "back and forth",
+  ],
+  [/\bno odds\b/g, "no difference"],
+  [/\bsuper (?!deluxe)/g, "really "],
+  [/\b(actually|literally|basically|honestly|kinda|sorta|(kind|sort) of|(seems?|tends?) to) /g, ""],
+  // "I wish it wouldn't dive" says that it does.
+  [/\bwish (it|the \w+) not\b/g, "$1"],
   // "no oil, leaks or noises" is one negated list.
   [/\b(no \w+) , (?=\w+ or )/g, "$1 or "],
   // "20 percent front 30 percent rear" is two clauses.
@@ -85,7 +55,7 @@ export function normalizeText(text: string): string {
     .normalize("NFD")
     .replace(/['‘’`´\u0300-\u036f]/g, "")
     .replace(/\brock ?shox\b/g, "rockshox")
-    .replace(/[a-z]+/g, (word) => CANONICAL_WORDS.get(word) ?? word);
+    .replace(/[a-z]+/g, getCanonicalWord);
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     canonicalText,

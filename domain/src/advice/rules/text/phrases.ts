@@ -1,11 +1,12 @@
 const NEGATOR = "(?:not|never|no|nor|neither|hardly|barely|rarely|zero|nothing|stopped)";
 const WORD_GAP = String.raw`\w*(?: (?!(?:not|never|no|but)\b)\w+){0,4}? `;
 const PRAISE =
-  "(?:fine|ok|okay|good|great|perfect|lovely|amazing|brilliant|mint|ace|plush|supple|smooth|nice|nicely|sorted|dialled|spot on|happy|loves? it|no problem|not (?:an|a|the) (?:issue|problem))";
+  "(?:fine|ok|okay|good|great|perfect|lovely|amazing|brilliant|mint|ace|plush|supple|smooth|nice|nicely|sorted|unreal|superb|excellent|awesome|dialled|dialed|spot on|happy|loves? it|no problem|not (?:an|a|the) (?:issue|problem))";
 
 const CLAUSE_BOUNDARY = /\n|,|\b(?:but|and|so|because|then|now|yet|though|just|only|when|until)\b/;
+/** A negator reaches three words ahead, but not past a preposition: "no grip on small bumps". */
 const NEGATION = new RegExp(
-  String.raw`\b(?:${NEGATOR}|rather than|instead of)(?: \w+){0,3}(?: or(?: \w+)?)* $`,
+  String.raw`\b(?:${NEGATOR}|rather than|instead of)(?: (?!(?:on|over|in|under|through|after|off)\b)\w+){0,3}(?: or(?: \w+)?)* $`,
 );
 /** Negators that leave the statement true: "won't stop bottoming". */
 const FALSE_NEGATION =
@@ -64,6 +65,8 @@ function getMentionStatus(text: string, startIndex: number, endIndex: number): M
 
 /** `text` is the result of `normalizeText`, and `phrases` of `compilePhrases`. */
 export function findMentions(text: string, phrases: RegExp): Mention[] {
+  // Most patterns do not match, and matchAll first copies the pattern.
+  if (text.search(phrases) === -1) return [];
   return [...text.matchAll(phrases)].map((match) => ({
     index: match.index,
     text: match[0],
