@@ -1,6 +1,27 @@
-import { TabHeader } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { addBike } from "@/data/actions/bike-actions";
+import { useSession } from "@/hooks/use-session";
+
+import { INITIAL_ADD_BIKE_VALUES, listNewComponents, type AddBikeValues } from "./add-bike-form";
+import { ADD_BIKE_STEPS } from "./add-bike-steps";
+import { readBikeFields } from "./bike-form";
+import { returnToBike } from "./bike-navigation";
+import { StepForm } from "./step-form";
 
 export function AddBikeScreen() {
-  return <Screen header={<TabHeader overline="" title="AddBikeScreen" />}>{null}</Screen>;
+  const { store } = useSession();
+
+  async function saveBike(values: AddBikeValues) {
+    const bikeId = await addBike(store, readBikeFields(values), listNewComponents(values));
+    returnToBike(bikeId, "baseline");
+  }
+
+  return (
+    <StepForm
+      title="Add bike"
+      steps={ADD_BIKE_STEPS}
+      initialValues={INITIAL_ADD_BIKE_VALUES}
+      submitLabel="Save bike"
+      onSubmit={saveBike}
+    />
+  );
 }

@@ -75,6 +75,22 @@ describe("calculateBaseline", () => {
   });
 
   it.each([
+    { style: "xc", terrain: "steep" },
+    { style: "downhill", terrain: "roots" },
+  ] as const)("keeps $style on $terrain within 5% of a rounded interpolated pressure", (ride) => {
+    const fork = buildFork({ brand: "RockShox", model: "ZEB", year: 2025, travelMm: 170 });
+    const calculatePressurePsi = (overrides: Partial<BaselineContext>) =>
+      getValues(calculateBaseline(buildContext(fork, overrides)))["Air pressure"] ?? NaN;
+
+    for (let riderWeightKg = 55; riderWeightKg <= 90; riderWeightKg += 0.5) {
+      const chartPsi = calculatePressurePsi({ riderWeightKg });
+      const offsetPsi = calculatePressurePsi({ riderWeightKg, ...ride }) - chartPsi;
+
+      expect(Math.abs(offsetPsi) / chartPsi, `${riderWeightKg} kg`).toBeLessThanOrEqual(0.05);
+    }
+  });
+
+  it.each([
     [{ year: 2027 }, { kind: "otherYearChart", brand: "FOX", year: 2026 }],
     [{ year: null }, { kind: "otherYearChart", brand: "FOX", year: 2026 }],
     [{ travelMm: 180 }, { kind: "otherTravelChart", brand: "FOX" }],

@@ -6,7 +6,7 @@ import {
   isInInterval,
   type PressureChart,
 } from "../catalog/index.ts";
-import type { Adjuster, Component, RidingStyle, Terrain } from "../records/index.ts";
+import type { Adjuster, Component, NumberRange, RidingStyle, Terrain } from "../records/index.ts";
 import { convertToDisplayUnit } from "../units/index.ts";
 import { getWeightRangeLb, readPressurePsi } from "./chart-pressure.ts";
 import { clampNumber, createToleranceRange, ESTIMATE_TOLERANCE } from "./ranges.ts";
@@ -88,9 +88,20 @@ function calculateNeutralPressure(
   };
 }
 
-function getPressureTolerance(basis: BaselineBasis, { style, terrain }: BaselineContext): number {
-  if (basis.kind !== "chart") return ESTIMATE_TOLERANCE;
-  return style === "trail" && terrain === "mixed" ? 0 : CHART_TOLERANCE;
+function calculateAllowedRange(
+  neutralPsi: number,
+  basis: BaselineBasis,
+  { style, terrain }: BaselineContext,
+): NumberRange {
+  if (basis.kind !== "chart") return createToleranceRange(neutralPsi, ESTIMATE_TOLERANCE);
+  if (style === "trail" && terrain === "mixed") return { min: neutralPsi, max: neutralPsi };
+
+  // An interpolated pressure has decimals. CHART_TOLERANCE also applies to its whole-psi figure.
+  const roundedPsi = Math.round(neutralPsi);
+  return {
+    min: Math.max(neutralPsi, roundedPsi) * (1 - CHART_TOLERANCE),
+    max: Math.min(neutralPsi, roundedPsi) * (1 + CHART_TOLERANCE),
+  };
 }
 
 export function calculateForkSpring(
@@ -114,7 +125,7 @@ export function calculateForkSpring(
   const offset = STYLE_PRESSURE_OFFSETS[context.style] + TERRAIN_PRESSURE_OFFSETS[context.terrain];
   return {
     value: clampNumber(value * (1 + offset), createToleranceRange(value, CHART_TOLERANCE)),
-    allowedRange: createToleranceRange(value, getPressureTolerance(basis, context)),
+    allowedRange: calculateAllowedRange(value, basis, context),
     basis,
   };
 }

@@ -1,4 +1,4 @@
-import type { SuspensionKind } from "../records/index.ts";
+import type { ComponentKind } from "../records/index.ts";
 import { CATALOG_BRANDS } from "./brands/index.ts";
 import { calculateYearDistance, filterByMinimum, isInInterval } from "./intervals.ts";
 import { findCatalogBrand, listModelGenerations } from "./matching.ts";
@@ -28,14 +28,11 @@ function filterByYear<Row extends { years?: Interval }>(rows: Row[], year?: numb
   return year ? filterByMinimum(rows, (row) => calculateYearDistance(row, year)) : rows;
 }
 
-function listModels(
-  brand: CatalogBrand | undefined,
-  kind: ComponentDetails["kind"],
-): CatalogModel[] {
+function listModels(brand: CatalogBrand | undefined, kind: ComponentKind): CatalogModel[] {
   return brand?.models.filter((model) => model.kind === kind) ?? [];
 }
 
-export function suggestBrands(kind: SuspensionKind, query: string): string[] {
+export function suggestBrands(kind: ComponentKind, query: string): string[] {
   return searchNames(
     CATALOG_BRANDS.filter((brand) => listModels(brand, kind).length > 0),
     query,

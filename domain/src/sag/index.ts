@@ -1,3 +1,4 @@
 export * from "./correction.ts";
 export * from "./measurements.ts";
+export * from "./readings.ts";
 export * from "./targets.ts";

@@ -1,0 +1,1 @@
+export { BaselineScreen as default } from "@/components/baseline/baseline-screen";

@@ -1,0 +1,1 @@
+export { EditSetupScreen as default } from "@/components/setup-editor/edit-setup-screen";

@@ -1,0 +1,1 @@
+export { EditBikeScreen as default } from "@/components/bike/edit-bike-screen";

@@ -1,0 +1,1 @@
+export { CorrectComponentScreen as default } from "@/components/bike/correct-component-screen";

@@ -1,0 +1,1 @@
+export { ReplaceComponentScreen as default } from "@/components/bike/replace-component-screen";

@@ -1,0 +1,1 @@
+export { AddComponentScreen as default } from "@/components/bike/add-component-screen";

@@ -1,0 +1,1 @@
+export { SagCheckScreen as default } from "@/components/sag/sag-check-screen";

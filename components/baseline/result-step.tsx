@@ -1,0 +1,125 @@
+import { listComponentSettings, type ComponentSetting } from "@detent/domain/bikes";
+import {
+  joinDetails,
+  listInstalledSuspension,
+  RIDING_STYLE_LABELS,
+  TERRAIN_LABELS,
+  type BikeRecords,
+} from "@detent/domain/records";
+import { formatQuantity } from "@detent/domain/units";
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import Check from "lucide-react-native/icons/check";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Ruler from "lucide-react-native/icons/ruler";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { returnToBike } from "@/components/bike/bike-navigation";
+import { AdviceSourceFootnote } from "@/components/suspension/advice-source-footnote";
+import { Button } from "@/components/ui/button";
+import { StackHeader } from "@/components/ui/header";
+import { Footnote } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { applySettings } from "@/data/actions/adjuster-setting-actions";
+import { useAction } from "@/hooks/use-action";
+import { useAdapters } from "@/hooks/use-app";
+import { useUser } from "@/hooks/use-records";
+import { useSession } from "@/hooks/use-session";
+import { useToast } from "@/hooks/use-toast";
+
+import { BaselineCard } from "./baseline-card";
+import type { BaselineResult } from "./rider-step";
+
+const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
+
+interface ResultStepProps {
+  records: BikeRecords;
+  result: BaselineResult;
+  onBack: () => void;
+}
+
+export function ResultStep({ records, result, onBack }: ResultStepProps) {
+  const navigation = useNavigation();
+  const { store } = useSession();
+  const { haptics } = useAdapters();
+  const { showToast } = useToast();
+  const { unitsWeight } = useUser();
+  const [spacersByComponentId, setSpacersByComponentId] = useState<
+    Record<string, ComponentSetting>
+  >({});
+
+  const cards = listInstalledSuspension(records.components).flatMap((component) => {
+    const baseline = result.baselines.find(({ componentId }) => componentId === component.id);
+    if (!baseline) return [];
+    const settings = listComponentSettings(component, baseline.values).map((setting) =>
+      setting.adjuster.role === "spacers"
+        ? (spacersByComponentId[component.id] ?? setting)
+        : setting,
+    );
+    return { component, baseline, settings };
+  });
+
+  const applyAction = useAction(async (nextPath: "sag-check" | undefined) => {
+    await applySettings(
+      store,
+      records,
+      "baseline",
+      cards.flatMap(({ settings }) => settings),
+    );
+    haptics.playSuccess();
+    showToast({ text: "Baseline applied", tone: "success" });
+    returnToBike(records.bike.id, nextPath);
+  });
+  const isApplied = applyAction.isPending || applyAction.isSuccess;
+
+  // The system's back action returns to the form. Other navigation closes the screen.
+  usePreventRemove(true, ({ data: { action } }) =>
+    BACK_ACTION_TYPES.includes(action.type) ? onBack() : navigation.dispatch(action),
+  );
+
+  const subtitle = joinDetails([
+    formatQuantity(result.riderWeightKg, unitsWeight),
+    RIDING_STYLE_LABELS[result.style],
+    TERRAIN_LABELS[result.terrain],
+  ]);
+  return (
+    <Screen
+      header={<StackHeader title="Your baseline" subtitle={subtitle} onBack={onBack} />}
+      footer={
+        <View className="flex-row gap-2">
+          <Button
+            label="Check sag"
+            accessibilityLabel="Check sag after applying"
+            icon={Ruler}
+            variant="secondary"
+            className="shrink"
+            isDisabled={isApplied}
+            onPress={() => applyAction.mutate("sag-check")}
+          />
+          <Button
+            label="Apply"
+            icon={Check}
+            className="grow"
+            isLoading={isApplied}
+            onPress={() => applyAction.mutate(undefined)}
+          />
+        </View>
+      }
+    >
+      {cards.map((card) => (
+        <BaselineCard
+          key={card.component.id}
+          {...card}
+          onSpacersChange={(setting) =>
+            setSpacersByComponentId({ ...spacersByComponentId, [setting.componentId]: setting })
+          }
+        />
+      ))}
+      <View className="gap-2 px-4">
+        <Footnote icon={MapPin} text="Tap a dial to find it on your bike." />
+        <AdviceSourceFootnote adviceSource={result.adviceSource} />
+      </View>
+    </Screen>
+  );
+}

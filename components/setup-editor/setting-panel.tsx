@@ -1,0 +1,110 @@
+import {
+  ADJUSTER_ROLE_DETAILS,
+  formatAdjusterSetting,
+  formatAdjusterTitle,
+  formatAdjusterUnit,
+  getSafetyWarning,
+  isRotaryAdjuster,
+  lowercaseFirstWord,
+} from "@detent/domain/adjusters";
+import { COMPONENT_KIND_LABELS, type Component } from "@detent/domain/records";
+import type { AdjusterSetting } from "@detent/domain/setup";
+import { useField } from "formik";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
+
+import { AdjusterDial } from "@/components/suspension/adjuster-dial";
+import { AdjusterRangeButton } from "@/components/suspension/adjuster-range-button";
+import { SettingMetric } from "@/components/suspension/setting-metric";
+import { Panel } from "@/components/ui/card";
+import { NumberField } from "@/components/ui/form/text-field";
+import { Footnote } from "@/components/ui/notice";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Stepper } from "@/components/ui/stepper";
+import { Text } from "@/components/ui/text";
+import { useUser } from "@/hooks/use-records";
+
+import { replaceAdjuster, type SettingInput } from "./setup-form";
+
+const DIAL_SIZE = 92;
+
+interface SettingControlProps extends AdjusterSetting {
+  label: string;
+  onChange: (value: number) => void;
+}
+
+function SettingControl({ label, adjuster, value, onChange }: SettingControlProps) {
+  const { unitsPressure } = useUser();
+  if (adjuster.positionLabels) {
+    const options = adjuster.positionLabels.map((text, index) => ({ label: text, value: index }));
+    return <SegmentedControl label={label} options={options} value={value} onChange={onChange} />;
+  }
+  return (
+    <Stepper
+      label={label}
+      value={value}
+      valueText={formatAdjusterSetting(adjuster, value, unitsPressure)}
+      range={adjuster}
+      onChange={onChange}
+    >
+      {isRotaryAdjuster(adjuster) ? (
+        <>
+          <AdjusterDial adjuster={adjuster} value={value} size={DIAL_SIZE} />
+          <Text variant="caption" className="-mt-2 text-center">
+            {formatAdjusterUnit(adjuster, value, unitsPressure)}
+          </Text>
+        </>
+      ) : (
+        <SettingMetric setting={{ adjuster, value }} />
+      )}
+    </Stepper>
+  );
+}
+
+interface SettingPanelProps {
+  /** The path of a SettingInput in the form. */
+  name: string;
+  component: Component;
+}
+
+/** One adjuster with the control that suits its unit. */
+export function SettingPanel({ name, component }: SettingPanelProps) {
+  const { unitsPressure } = useUser();
+  const [{ value: setting }, , { setValue }] = useField<SettingInput>(name);
+  const { adjuster, value, storedValue } = setting;
+  const title = formatAdjusterTitle(adjuster);
+  const label = `${COMPONENT_KIND_LABELS[component.kind]} ${lowercaseFirstWord(title)}`;
+  const safetyWarning =
+    storedValue !== null && storedValue !== value
+      ? getSafetyWarning({ component, adjuster, from: storedValue, to: value })
+      : null;
+
+  return (
+    <Panel>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption">{ADJUSTER_ROLE_DETAILS[adjuster.role].explanation}</Text>
+        </View>
+        <AdjusterRangeButton
+          label={label}
+          adjuster={adjuster}
+          onChange={(corrected) => void setValue(replaceAdjuster(setting, corrected))}
+        />
+      </View>
+      {adjuster.unit === "psi" ? (
+        <NumberField name={`${name}.pressureInput`} label={label} unit={unitsPressure} />
+      ) : (
+        <SettingControl
+          label={label}
+          adjuster={adjuster}
+          value={value}
+          onChange={(newValue) => void setValue({ ...setting, value: newValue }, false)}
+        />
+      )}
+      {safetyWarning ? (
+        <Footnote icon={TriangleAlert} iconColor="warning" text={safetyWarning} />
+      ) : null}
+    </Panel>
+  );
+}
