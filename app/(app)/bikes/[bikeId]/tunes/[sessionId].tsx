@@ -1,0 +1,1 @@
+export { TuneChatScreen as default } from "@/components/tune/chat/tune-chat-screen";

@@ -1,0 +1,1 @@
+export { TuneHistoryScreen as default } from "@/components/tune/history/tune-history-screen";

@@ -1,0 +1,43 @@
+import { MAX_QUESTION_COUNT } from "@detent/domain/advice";
+import type { TuneMessage } from "@detent/domain/records";
+import { View } from "react-native";
+
+import { Chip } from "@/components/ui/chip";
+import { ConnectionNotice } from "@/components/ui/connection-notice";
+import { Text } from "@/components/ui/text";
+
+import { MessageBubble } from "./message-bubble";
+
+interface FollowUpQuestionProps {
+  question: TuneMessage;
+  questionNumber: number;
+  isConnected: boolean;
+  onAnswer: (text: string) => void;
+}
+
+export function FollowUpQuestion({
+  question,
+  questionNumber,
+  isConnected,
+  onAnswer,
+}: FollowUpQuestionProps) {
+  return (
+    <>
+      <View className="gap-1.5">
+        <Text variant="caption">
+          Question {questionNumber} of at most {MAX_QUESTION_COUNT}
+        </Text>
+        <MessageBubble message={question} />
+      </View>
+      {isConnected ? (
+        <View className="flex-row flex-wrap gap-2">
+          {question.quickReplies.map((reply) => (
+            <Chip key={reply} label={reply} onPress={() => onAnswer(reply)} />
+          ))}
+        </View>
+      ) : (
+        <ConnectionNotice text="This chat is saved. Answer when you have a signal." />
+      )}
+    </>
+  );
+}
