@@ -1,5 +1,5 @@
 import type { ImportErrorCode } from "../api/index.ts";
-import { INTEGRATION_IDS, type Integration } from "../records/index.ts";
+import { INTEGRATION_IDS, type AccountRecords, type Integration } from "../records/index.ts";
 import type { ImportSource } from "./activity.ts";
 
 export function buildDisconnectedIntegration(provider: ImportSource): Integration {
@@ -11,6 +11,16 @@ export function buildDisconnectedIntegration(provider: ImportSource): Integratio
     lastErrorCode: null,
     gearMappings: [],
   };
+}
+
+export function getIntegration(
+  { integrations }: AccountRecords,
+  provider: ImportSource,
+): Integration {
+  return (
+    integrations.find((integration) => integration.provider === provider) ??
+    buildDisconnectedIntegration(provider)
+  );
 }
 
 /** A failed import keeps lastSyncAt, so the next one covers the same days. */
