@@ -1,7 +1,7 @@
 import { APP_URL_PREFIX } from "@detent/domain/api";
 import { openAuthSessionAsync } from "expo-web-browser";
 
-const REDIRECT_URI = `${APP_URL_PREFIX}auth-callback`;
+export const AUTH_REDIRECT_URI = `${APP_URL_PREFIX}auth-callback`;
 
 /** The system's browser sheet, for authorizing with Apple, Google or Strava. */
 export interface AuthBrowser {
@@ -13,15 +13,10 @@ export interface AuthBrowser {
 
 export function createAuthBrowser(): AuthBrowser {
   return {
-    redirectUri: REDIRECT_URI,
+    redirectUri: AUTH_REDIRECT_URI,
     openUrl: async (url) => {
-      const result = await openAuthSessionAsync(url, REDIRECT_URI);
+      const result = await openAuthSessionAsync(url, AUTH_REDIRECT_URI);
       return result.type === "success" ? result.url : null;
     },
   };
-}
-
-/** Android also delivers the browser's redirect to the router as a deep link. Null makes the router ignore it. */
-export function filterAuthRedirect({ path }: { path: string }): string | null {
-  return path.startsWith(REDIRECT_URI) ? null : path;
 }

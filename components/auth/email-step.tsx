@@ -4,6 +4,7 @@ import { object, string } from "yup";
 import { Form, SubmitButton } from "@/components/ui/form/form";
 import { TextField } from "@/components/ui/form/text-field";
 import { AccentTitle, StackHeader } from "@/components/ui/header";
+import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
@@ -16,10 +17,12 @@ const emailFormSchema = object({
 
 interface EmailStepProps {
   initialEmail: string;
+  /** True after Apple or Google did not prove the address. */
+  isOAuthFallback: boolean;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
+export function EmailStep({ initialEmail, isOAuthFallback, onCodeSent }: EmailStepProps) {
   const { publicApi } = useApp();
 
   async function requestCode({ email }: { email: string }) {
@@ -42,6 +45,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
           <Text color="muted">
             We’ll send you a six-digit code. New here? The same code creates your account.
           </Text>
+          {isOAuthFallback && (
+            <Notice text="That account couldn’t confirm your email address, so we’ll check it with a code." />
+          )}
           <TextField
             name="email"
             label="Email"

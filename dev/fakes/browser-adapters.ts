@@ -38,7 +38,7 @@ export function createBrowserAdapters(): DeviceAdapters {
     network: createNetworkMonitor(),
     appearance: { setTheme: noop },
     haptics: { playTick: noop, playSuccess: noop },
-    sharing: { shareText: showSharedText, shareFile: downloadFile },
+    sharing: { shareText: showSharedText, shareFile: downloadFile, removeSharedFiles: noop },
     notifications: createBrowserNotifications(),
     backgroundTask: { registerTask: noop },
     authBrowser: createPopupAuthBrowser(),

@@ -2,6 +2,7 @@ import { lt } from "drizzle-orm";
 import { Logger as WorkerLogger, run, type Runner } from "graphile-worker";
 
 import { sessions, signInCodes } from "./db/tables/auth.ts";
+import { oauthRequests } from "./db/tables/oauth.ts";
 import { rateLimits } from "./db/tables/rate-limits.ts";
 import type { AppDependencies } from "./dependencies.ts";
 import { createStravaTasks, STRAVA_CRONTAB } from "./strava/tasks.ts";
@@ -12,6 +13,7 @@ async function deleteExpiredRows({ database, getNow }: AppDependencies): Promise
   const now = getNow();
   await database.delete(sessions).where(lt(sessions.expiresAt, now.toISOString()));
   await database.delete(signInCodes).where(lt(signInCodes.expiresAt, now.toISOString()));
+  await database.delete(oauthRequests).where(lt(oauthRequests.expiresAt, now.toISOString()));
   await database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
 }
 

@@ -41,6 +41,7 @@ export function createTestDevice() {
     sharing: {
       shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue(),
       shareFile: jest.fn<Promise<void>, [SharedFile]>().mockResolvedValue(),
+      removeSharedFiles: jest.fn(),
     },
     notifications: createFakeNotifications(),
     backgroundTask: { registerTask: jest.fn() },

@@ -4,11 +4,6 @@ import type { ServerConfig } from "./server-config.ts";
 
 export type OAuthProviderName = ServerConfig["oauthProviders"][number];
 
-export const OAUTH_PROVIDER_LABELS: Record<OAuthProviderName, string> = {
-  apple: "Apple",
-  google: "Google",
-};
-
 /** The OAuth 2 authorization endpoint that the app opens in a browser. It takes a `provider` parameter. */
 export const OAUTH_AUTHORIZE_PATH = "/auth/oauth/authorize";
 

@@ -1,4 +1,12 @@
-import type { AppDependencies } from "../dependencies.ts";
-import type { Router } from "../http/router.ts";
+import { deleteAccountEndpoint } from "@detent/domain/api";
 
-export function addAccountRoutes(router: Router, dependencies: AppDependencies): void {}
+import type { AppDependencies } from "../dependencies.ts";
+import { emptyBodySchema, type Router } from "../http/router.ts";
+import { deleteAccount } from "./delete-account.ts";
+
+export function addAccountRoutes(router: Router, dependencies: AppDependencies): void {
+  router.addUserEndpoint(deleteAccountEndpoint, emptyBodySchema, async ({ userId }) => {
+    await deleteAccount(dependencies, userId);
+    return {};
+  });
+}

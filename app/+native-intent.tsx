@@ -1,0 +1,1 @@
+export { filterAuthRedirect as redirectSystemPath } from "@/components/auth/filter-auth-redirect";

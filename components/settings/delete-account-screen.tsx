@@ -1,0 +1,75 @@
+import Trash from "lucide-react-native/icons/trash";
+import { object, string } from "yup";
+
+import { Form, SubmitButton } from "@/components/ui/form/form";
+import { TextField } from "@/components/ui/form/text-field";
+import { StackHeader } from "@/components/ui/header";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { deleteAccount } from "@/data/actions/account-actions";
+import { useApp } from "@/hooks/use-app";
+import { useUser } from "@/hooks/use-records";
+import { useSession } from "@/hooks/use-session";
+import { useToast } from "@/hooks/use-toast";
+
+import { DeletionSummaryCard } from "./deletion-summary-card";
+import { ExportCard } from "./export-card";
+
+/** Ignores case and spaces, which a phone's keyboard can change. */
+function isConfirmed(input = ""): boolean {
+  return input.trim().toUpperCase() === "DELETE";
+}
+
+const confirmationFormSchema = object({
+  confirmation: string().test("confirmation", "Type the word DELETE to go ahead", isConfirmed),
+});
+
+export function DeleteAccountScreen() {
+  const services = useApp();
+  const { api } = useSession();
+  const { email, isSubscriber } = useUser();
+  const { showToast } = useToast();
+
+  async function submitDeletion() {
+    await deleteAccount(api, services);
+    showToast({ text: "Your account has been deleted", tone: "success" });
+  }
+
+  return (
+    <Form
+      initialValues={{ confirmation: "" }}
+      validationSchema={confirmationFormSchema}
+      onSubmit={submitDeletion}
+    >
+      {({ values }) => (
+        <Screen
+          header={<StackHeader title="Delete account" subtitle={email} />}
+          footer={
+            <SubmitButton
+              label="Delete my account"
+              variant="danger"
+              icon={Trash}
+              isDisabled={!isConfirmed(values.confirmation)}
+            />
+          }
+        >
+          <DeletionSummaryCard />
+          <Notice
+            tone={isSubscriber ? "warning" : "info"}
+            title="This doesn’t cancel a subscription"
+            text="If you pay for Detent Pro, cancel it in the App Store or Google Play, or you’ll keep being charged."
+          />
+          <TextField
+            name="confirmation"
+            label="Type DELETE to confirm"
+            hint="This can’t be undone."
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+          <ExportCard title="Keep a copy first" />
+        </Screen>
+      )}
+    </Form>
+  );
+}
