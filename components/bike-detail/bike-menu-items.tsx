@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Gauge from "lucide-react-native/icons/gauge";
-import History from "lucide-react-native/icons/rotate-ccw-clock";
 import Pencil from "lucide-react-native/icons/pencil";
+import History from "lucide-react-native/icons/rotate-ccw-clock";
 import Ruler from "lucide-react-native/icons/ruler";
 import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
@@ -73,7 +73,7 @@ export function BikeMenuItems({ bike, hasSetup, onDelete, onClose }: BikeMenuIte
       {!bike.archived && bike.id !== defaultBike?.id && (
         <ListRow
           title="Make default"
-          subtitle="Gets your imported rides and opens in Tune"
+          subtitle="For imported rides and the Tune tab"
           icon={Star}
           trailing={null}
           onPress={() => selectItem(makeDefaultAction.mutate)}

@@ -1,45 +1,17 @@
-import { formatAdjusterSetting } from "@detent/domain/adjusters";
 import type { CurrentSetupSummary, SuspensionSummary } from "@detent/domain/garage";
-import { COMPONENT_KIND_LABELS, formatSuspensionName } from "@detent/domain/records";
+import { formatSuspensionName } from "@detent/domain/records";
 import { router } from "expo-router";
 import Gauge from "lucide-react-native/icons/gauge";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { DialRow, isDialOrLever } from "@/components/suspension/dial-row";
-import { SettingMetric } from "@/components/suspension/setting-metric";
 import { SetupStatusBadge } from "@/components/suspension/status-badges";
 import { Button } from "@/components/ui/button";
 import { Card, CardHeader } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { useUser } from "@/hooks/use-records";
 
-const DIAL_SIZE = 54;
-
-function SuspensionSettings({ component, settings, springSetting }: SuspensionSummary) {
-  const { unitsPressure } = useUser();
-  const otherSettings = settings.filter(
-    (setting) => !isDialOrLever(setting) && setting.adjuster !== springSetting?.adjuster,
-  );
-  return (
-    <View className="flex-row flex-wrap items-center gap-y-1">
-      <View className="min-w-[88px]">
-        <Text variant="caption">{COMPONENT_KIND_LABELS[component.kind]}</Text>
-        {springSetting && <SettingMetric setting={springSetting} />}
-        {otherSettings.map(({ adjuster, value }) => (
-          <Text key={adjuster.name} variant="caption">
-            {adjuster.role === "spacers" ? "" : `${adjuster.name} `}
-            {formatAdjusterSetting(adjuster, value, unitsPressure)}
-          </Text>
-        ))}
-      </View>
-      <View className="shrink grow">
-        <DialRow settings={settings} dialSize={DIAL_SIZE} />
-      </View>
-    </View>
-  );
-}
+import { SuspensionSettings } from "./suspension-settings";
 
 function BaselineRow({ component }: SuspensionSummary) {
   return (

@@ -1,6 +1,7 @@
 import type { BikeSummary } from "@detent/domain/garage";
 import { formatBikeModel, joinDetails } from "@detent/domain/records";
 import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Gauge from "lucide-react-native/icons/gauge";
 import { Pressable, View } from "react-native";
 
@@ -9,6 +10,7 @@ import { SetupStatusBadge } from "@/components/suspension/status-badges";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
 import { DueServiceLink } from "./due-service-link";
@@ -26,9 +28,12 @@ export function BikeCard({ records, currentSetup, dueService, isMarkedDefault }:
       >
         <View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-            <Text variant="heading" numberOfLines={2} className="shrink">
-              {bike.name}
-            </Text>
+            <View className="shrink flex-row items-center gap-1">
+              <Text variant="heading" numberOfLines={2} className="shrink">
+                {bike.name}
+              </Text>
+              <Icon icon={ChevronRight} color="muted" size={18} />
+            </View>
             <View className="flex-row gap-1.5">
               {isMarkedDefault && <Badge label="Default" />}
               {currentSetup.status && <SetupStatusBadge status={currentSetup.status} isCurrent />}

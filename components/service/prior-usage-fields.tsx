@@ -12,7 +12,7 @@ export function PriorHoursField({ name }: { name: string }) {
       label="Hours so far"
       unit="h"
       placeholder="0"
-      hint="Since the last service, or since new. Leave out rides that are in your log."
+      hint="Since the last service, or since new. Rides you logged by hand are added on top."
     />
   );
 }

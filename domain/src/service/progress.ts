@@ -4,12 +4,7 @@ import type { Bike, BikeRecords, Component, ServiceItem } from "../records/index
 import { listInstalledComponents } from "./components.ts";
 import { listActiveServiceItems } from "./items.ts";
 import { findLastDoneAt } from "./last-done.ts";
-import {
-  calculateDailyRideSeconds,
-  getEffectivePriorHours,
-  SECONDS_PER_HOUR,
-  sumRideSeconds,
-} from "./usage.ts";
+import { calculateDailyRideSeconds, calculateUsedSeconds, SECONDS_PER_HOUR } from "./usage.ts";
 
 export const REMINDER_PERCENT = 90;
 
@@ -82,9 +77,7 @@ export function measureServiceItem(
 ): Omit<ServiceProgress, "dailyRideSec"> {
   const { intervalHours, intervalDays, createdAt } = serviceItem;
   const lastDoneAt = findLastDoneAt(serviceItem, records.serviceLogs);
-  const usedSec =
-    Math.round(getEffectivePriorHours(serviceItem, lastDoneAt) * SECONDS_PER_HOUR) +
-    sumRideSeconds(records.rides, component, lastDoneAt);
+  const usedSec = calculateUsedSeconds(records.rides, component, serviceItem, lastDoneAt);
 
   const intervals: IntervalProgress[] = [];
   if (intervalHours !== null) intervals.push(measureHours(intervalHours, usedSec));

@@ -35,6 +35,26 @@ export function sumRideSeconds(
 }
 
 /**
+ * Returns the seconds ridden since lastDoneAt. Imported rides that start before priorHoursAt are part
+ * of priorHours, so a first import of past rides does not count those hours twice.
+ */
+export function calculateUsedSeconds(
+  rides: readonly Ride[],
+  component: Component,
+  serviceItem: ServiceItem,
+  lastDoneAt: string | null,
+): number {
+  const rideSec = sumRideSeconds(rides, component, lastDoneAt);
+  const priorSec = Math.round(getEffectivePriorHours(serviceItem, lastDoneAt) * SECONDS_PER_HOUR);
+  if (priorSec === 0) return rideSec;
+
+  const priorImports = rides.filter(
+    ({ source, startAt }) => source !== "manual" && startAt < serviceItem.priorHoursAt,
+  );
+  return rideSec + Math.max(0, priorSec - sumRideSeconds(priorImports, component, lastDoneAt));
+}
+
+/**
  * Returns the mean seconds ridden per day over the last 8 weeks, or since the bike's first ride when
  * that is more recent. Returns null with fewer than 2 rides in that window.
  */

@@ -83,7 +83,9 @@ export function buildRideOutcomePatches(
   if (outcome === ride.outcome || !canRateOutcome(records, ride)) return [];
   const ridePatch = buildUpdatePatch("ride", ride.id, { outcome });
   const setup = findSetupAt(records, ride.startAt);
+  if (setup?.source !== "tune") return [ridePatch];
+
   const isCorrection = ride.outcome !== null;
-  if (!setup || (isCorrection && hasOutcomeFromLaterRide(records, setup, ride))) return [ridePatch];
+  if (isCorrection && hasOutcomeFromLaterRide(records, setup, ride)) return [ridePatch];
   return [ridePatch, buildSetupOutcomePatch(setup, outcome, now)];
 }

@@ -1,0 +1,28 @@
+import type { BikeRecords, Ride, ServiceItem } from "@detent/domain/records";
+import { SECONDS_PER_HOUR } from "@detent/domain/service";
+
+import { buildRide } from "./records";
+import { buildBikeWithBaseline } from "./suspension";
+
+const MAX_RIDE_HOURS = 5;
+
+/** Builds rides of at most 5 h that add up to `totalHours`. */
+export function buildRidesTotaling(totalHours: number, overrides: Partial<Ride> = {}): Ride[] {
+  return Array.from({ length: Math.ceil(totalHours / MAX_RIDE_HOURS) }, (_, index) => {
+    const hours = Math.min(MAX_RIDE_HOURS, totalHours - index * MAX_RIDE_HOURS);
+    return buildRide({ durationSec: Math.round(hours * SECONDS_PER_HOUR), ...overrides });
+  });
+}
+
+/** A bike with a baseline, `serviceItems` and `riddenHours` of rides on 1 June 2026. */
+export function buildTrackedBike(
+  serviceItems: ServiceItem[],
+  riddenHours = 0,
+  overrides: Partial<BikeRecords> = {},
+): BikeRecords {
+  return buildBikeWithBaseline({
+    serviceItems,
+    rides: buildRidesTotaling(riddenHours),
+    ...overrides,
+  });
+}
