@@ -24,9 +24,11 @@ export interface Session {
   signal: AbortSignal;
   /** Serializes the reminder refreshes of the screens and the background task. */
   reminderQueue: TaskQueue;
+  /** Serializes the Apple Health imports of the screens and the background task. */
+  healthImportQueue: TaskQueue;
   /** Resolves after a sync that started after the call. */
   syncRecords: () => Promise<void>;
-  /** Aborts open requests and resolves when no sync or reminder can write to storage any more. */
+  /** Aborts open requests and resolves when no import, sync or reminder can write to storage any more. */
   close: () => Promise<void>;
 }
 
@@ -42,6 +44,7 @@ export async function openSession(
   const api = new ApiClient(adapters, { token, signal, onUnauthorized });
   const syncQueue = new TaskQueue();
   const reminderQueue = new TaskQueue();
+  const healthImportQueue = new TaskQueue();
 
   return {
     store,
@@ -49,9 +52,11 @@ export async function openSession(
     storage,
     signal,
     reminderQueue,
+    healthImportQueue,
     syncRecords: () => syncQueue.runTask(() => runSync(store, api)),
     close: async () => {
       abortController.abort();
+      await healthImportQueue.waitUntilIdle();
       await syncQueue.waitUntilIdle();
       await reminderQueue.waitUntilIdle();
     },

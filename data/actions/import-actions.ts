@@ -15,8 +15,13 @@ import { buildCreatePatch, buildUpdatePatch } from "@detent/domain/sync";
 
 import type { AuthBrowser } from "@/platform/auth-browser";
 
-import { importHealthRides, type HealthAdapters } from "../health/import-health-rides";
+import {
+  HEALTH_UNREADABLE_RESULT,
+  importHealthRides,
+  type HealthAdapters,
+} from "../health/import-health-rides";
 import type { RecordStore } from "../record-store";
+import { runBetweenSyncs } from "../run-between-syncs";
 import type { Session } from "../session";
 
 /** Resolves to null when the user cancels on Strava's page. */
@@ -34,17 +39,6 @@ export async function connectStrava(
   await api.callEndpoint(connectStravaEndpoint, { code, state, scope });
   await syncRecords();
   return { includesPrivateRides: getActivityAccess(scope) === "all" };
-}
-
-/** Syncs before `sendRequest`, so that the server has every bike and rating, and after it, for the result. */
-async function runBetweenSyncs<Result>(
-  session: Session,
-  sendRequest: () => Promise<Result>,
-): Promise<Result> {
-  await session.syncRecords();
-  const result = await sendRequest();
-  await session.syncRecords();
-  return result;
 }
 
 export function importStravaRides(session: Session): Promise<ImportResult> {
@@ -78,9 +72,7 @@ export async function startHealthImport(
   session: Session,
   adapters: HealthAdapters,
 ): Promise<ImportResult | null> {
-  if (!(await adapters.health?.requestAuthorization())) {
-    return { importedCount: 0, errorCode: "health_unreadable" };
-  }
+  if (!(await adapters.health?.requestAuthorization())) return HEALTH_UNREADABLE_RESULT;
   await session.store.savePatches([
     buildCreatePatch("integration", buildDisconnectedIntegration("health")),
     buildUpdatePatch("integration", INTEGRATION_IDS.health, { connected: true }),

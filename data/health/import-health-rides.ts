@@ -1,48 +1,29 @@
-import type { ImportErrorCode, ImportResult } from "@detent/domain/api";
+import type { ImportResult } from "@detent/domain/api";
 import {
   buildImportStatus,
   calculateImportStart,
+  getDeviceUtcOffsetSec,
   parseHealthWorkout,
   planHealthImport,
+  type Activity,
 } from "@detent/domain/imports";
-import { hasActiveSubscription, INTEGRATION_IDS } from "@detent/domain/records";
+import { hasActiveSubscription, INTEGRATION_IDS, type Integration } from "@detent/domain/records";
 import { buildChangedFieldPatches, SYNC_LIMITS } from "@detent/domain/sync";
 
 import type { Adapters } from "@/platform/adapters";
 
+import type { RecordStore } from "../record-store";
 import type { Session } from "../session";
-import { TaskQueue } from "../task-queue";
 import { reportDeletedWorkouts } from "./report-deletions";
 
 export type HealthAdapters = Pick<Adapters, "health" | "getNow">;
 
-/** Closing the permission sheet returns the app to the foreground, which starts a second import. */
-const importQueue = new TaskQueue();
+export const HEALTH_UNREADABLE_RESULT: ImportResult = {
+  importedCount: 0,
+  errorCode: "health_unreadable",
+};
 
-async function runImport(
-  session: Session,
-  { health, getNow }: HealthAdapters,
-): Promise<ImportResult | null> {
-  const { store } = session;
-  const now = getNow();
-  const integration = store.findRecord("integration", INTEGRATION_IDS.health);
-  if (!health || !integration?.connected) return null;
-  if (!hasActiveSubscription(store.records.getValue().user, now)) return null;
-  const saveStatus = (errorCode: ImportErrorCode | null) =>
-    store.savePatches(
-      buildChangedFieldPatches("integration", integration, buildImportStatus(errorCode, now)),
-    );
-
-  const importStart = calculateImportStart(integration.lastSyncAt, now);
-  // A query fails while the phone is locked, and until this phone has asked for permission.
-  const workouts = await health.listWorkouts(importStart, now.toISOString()).catch(() => null);
-  if (session.signal.aborted) return null;
-  if (!workouts) {
-    await saveStatus("health_unreadable");
-    return { importedCount: 0, errorCode: "health_unreadable" };
-  }
-
-  const activities = workouts.flatMap((workout) => parseHealthWorkout(workout) ?? []);
+async function saveActivities(store: RecordStore, activities: Activity[]): Promise<ImportResult> {
   const { patches, ...result } = planHealthImport(
     store.records.getValue(),
     activities,
@@ -51,7 +32,40 @@ async function runImport(
   for (let index = 0; index < patches.length; index += SYNC_LIMITS.patchesPerRequest) {
     await store.savePatches(patches.slice(index, index + SYNC_LIMITS.patchesPerRequest));
   }
-  await saveStatus(result.errorCode);
+  return result;
+}
+
+function saveStatus(
+  store: RecordStore,
+  integration: Integration,
+  { errorCode }: ImportResult,
+  now: Date,
+): Promise<void> {
+  const status = { ...buildImportStatus(errorCode, now), utcOffsetSec: getDeviceUtcOffsetSec(now) };
+  return store.savePatches(buildChangedFieldPatches("integration", integration, status));
+}
+
+async function runImport(
+  session: Session,
+  { health, getNow }: HealthAdapters,
+): Promise<ImportResult | null> {
+  const { store } = session;
+  const now = getNow();
+  const integration = store.findRecord("integration", INTEGRATION_IDS.health);
+  if (!health || !integration?.connected || session.signal.aborted) return null;
+  if (!hasActiveSubscription(store.records.getValue().user, now)) return null;
+
+  const importStart = calculateImportStart(integration.lastSyncAt, now);
+  // A query fails while the phone is locked, and until this phone has asked for permission.
+  const workouts = await health.listWorkouts(importStart, now.toISOString()).catch(() => null);
+  if (!workouts) {
+    await saveStatus(store, integration, HEALTH_UNREADABLE_RESULT, now);
+    return HEALTH_UNREADABLE_RESULT;
+  }
+
+  const activities = workouts.flatMap((workout) => parseHealthWorkout(workout) ?? []);
+  const result = await saveActivities(store, activities);
+  await saveStatus(store, integration, result, now);
   await reportDeletedWorkouts(session, activities);
   return result;
 }
@@ -61,5 +75,5 @@ export function importHealthRides(
   session: Session,
   adapters: HealthAdapters,
 ): Promise<ImportResult | null> {
-  return importQueue.runTask(() => runImport(session, adapters));
+  return session.healthImportQueue.runTask(() => runImport(session, adapters));
 }

@@ -1,12 +1,8 @@
-import {
-  deleteHealthWorkoutsEndpoint,
-  findDeletedWorkouts,
-  MAX_DELETED_WORKOUT_COUNT,
-  type Activity,
-  type SeenWorkout,
-} from "@detent/domain/imports";
+import { deleteHealthWorkoutsEndpoint } from "@detent/domain/api";
+import { findDeletedWorkouts, type Activity, type SeenWorkout } from "@detent/domain/imports";
 
 import { ConnectionError } from "../api-client";
+import { runBetweenSyncs } from "../run-between-syncs";
 import type { Session } from "../session";
 
 /** Stored for each device, because another iPhone's Health store can hold other workouts. */
@@ -14,14 +10,11 @@ const SEEN_WORKOUTS_KEY = "health/seen-workouts";
 
 /** Returns false when the server is unreachable. */
 async function sendDeletions(session: Session, workouts: SeenWorkout[]): Promise<boolean> {
-  const externalIds = workouts
-    .map(({ externalId }) => externalId)
-    .slice(0, MAX_DELETED_WORKOUT_COUNT);
+  const externalIds = workouts.map(({ externalId }) => externalId);
   try {
-    // The server needs the pending imports first: one of them can replace a deleted workout.
-    await session.syncRecords();
-    await session.api.callEndpoint(deleteHealthWorkoutsEndpoint, { externalIds });
-    await session.syncRecords();
+    await runBetweenSyncs(session, () =>
+      session.api.callEndpoint(deleteHealthWorkoutsEndpoint, { externalIds }),
+    );
     return true;
   } catch (error) {
     if (error instanceof ConnectionError) return false;

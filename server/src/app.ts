@@ -12,6 +12,7 @@ import { addBillingRoutes } from "./billing/routes.ts";
 import type { AppDependencies } from "./dependencies.ts";
 import { Router } from "./http/router.ts";
 import { addStatusRoutes } from "./http/status-routes.ts";
+import { addImportRoutes } from "./imports/routes.ts";
 import { addOAuthRoutes } from "./oauth/routes.ts";
 import { addStravaRoutes } from "./strava/routes.ts";
 import { addSyncRoutes } from "./sync/routes.ts";
@@ -68,6 +69,7 @@ export function createApp(dependencies: AppDependencies): Hono {
   addTuneRoutes(router, dependencies);
   addBillingRoutes(router, dependencies);
   addStravaRoutes(router, dependencies);
+  addImportRoutes(router, dependencies);
 
   app.notFound((context) =>
     sendError(context, new ApiError("not_found", "no route matches the method and path")),

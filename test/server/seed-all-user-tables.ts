@@ -56,6 +56,7 @@ async function seedImportRecords(writer: RecordWriter): Promise<void> {
       connected: true,
       lastSyncAt: null,
       lastErrorCode: null,
+      utcOffsetSec: null,
       gearMappings: [],
     },
   ]);

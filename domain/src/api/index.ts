@@ -4,6 +4,7 @@ export * from "./baseline.ts";
 export * from "./billing.ts";
 export * from "./endpoint.ts";
 export * from "./errors.ts";
+export * from "./imports.ts";
 export * from "./oauth.ts";
 export * from "./server-config.ts";
 export * from "./strava.ts";

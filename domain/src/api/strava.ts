@@ -1,19 +1,6 @@
 import type { ServiceItem } from "../records/index.ts";
 import type { EmptyBody, Endpoint } from "./endpoint.ts";
-
-/** The values of Integration.lastErrorCode. */
-export type ImportErrorCode =
-  | "access_revoked"
-  | "rate_limited"
-  | "provider_unavailable"
-  | "health_unreadable"
-  | "health_empty"
-  | "no_bike";
-
-export interface ImportResult {
-  importedCount: number;
-  errorCode: ImportErrorCode | null;
-}
+import type { ImportResult } from "./imports.ts";
 
 /** The query of Strava's redirect. */
 export interface StravaGrant {

@@ -7,10 +7,13 @@ import {
   type Ride,
 } from "../records/index.ts";
 
+/** Replaces a provider's title that is empty, unknown or removed. */
+export const UNTITLED_RIDE_TITLE = "Ride";
+
 export type ImportSource = Integration["provider"];
 
 /** The fields of a ride that its provider supplies. */
-export type ActivityDetails = Pick<
+type ActivityDetails = Pick<
   Ride,
   "gearId" | "startAt" | "durationSec" | "distanceM" | "elevationM" | "title"
 >;
@@ -37,7 +40,7 @@ export function normalizeActivity({ externalId, isOutdoorRide, details }: Activi
       durationSec: Math.min(Math.round(details.durationSec), NUMBER_LIMITS.durationSec.max),
       distanceM: normalizeMeasurement(details.distanceM, NUMBER_LIMITS.distanceM),
       elevationM: normalizeMeasurement(details.elevationM, NUMBER_LIMITS.elevationM),
-      title: normalizeName(details.title),
+      title: normalizeName(details.title) || UNTITLED_RIDE_TITLE,
     },
   };
 }

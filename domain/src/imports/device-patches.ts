@@ -7,26 +7,32 @@ import {
   planImport,
   type ImportPlan,
 } from "./import-patches.ts";
-import type { RideLog } from "./ride-log.ts";
-import { calculateRideLogRanges, type TimeRange } from "./time-ranges.ts";
+import { EMPTY_RIDE_LOG, type RideLog } from "./ride-log.ts";
+import { calculateRideLogRange } from "./time-ranges.ts";
 
-/** Keeps the entries that start between the first range's start and the last range's end. */
-function filterByStart<Entry extends { startAt: string }>(
-  entries: readonly Entry[],
-  ranges: readonly TimeRange[],
-): Entry[] {
-  const from = ranges[0]?.from ?? "";
-  const to = ranges.at(-1)?.to ?? "";
-  return entries.filter(({ startAt }) => startAt >= from && startAt <= to);
+export function getDeviceUtcOffsetSec(now: Date): number {
+  return -now.getTimezoneOffset() * 60;
 }
 
-function selectRideLog(account: AccountRecords, startTimes: readonly string[], now: Date): RideLog {
-  const ranges = calculateRideLogRanges(startTimes);
+export function listRidesFromSource(account: AccountRecords, source: Ride["source"]): Ride[] {
+  return account.bikes.flatMap(({ rides }) => rides.filter((ride) => ride.source === source));
+}
+
+/** Selects the records of the days around `entries`. */
+function selectRideLog(
+  account: AccountRecords,
+  entries: readonly Pick<Ride, "startAt">[],
+  now: Date,
+): RideLog {
+  const range = calculateRideLogRange(entries.map(({ startAt }) => startAt));
+  if (!range) return EMPTY_RIDE_LOG;
+  const isInRange = ({ startAt }: Pick<Ride, "startAt">) =>
+    startAt >= range.from && startAt <= range.to;
   return {
-    rides: account.bikes.flatMap(({ rides }) => filterByStart(rides, ranges.rides)),
-    hiddenImports: filterByStart(account.hiddenImports, ranges.hiddenImports),
+    rides: account.bikes.flatMap(({ rides }) => rides.filter(isInRange)),
+    hiddenImports: account.hiddenImports.filter(isInRange),
     editedFieldNames: new Map(),
-    utcOffsetSec: -now.getTimezoneOffset() * 60,
+    utcOffsetSec: getDeviceUtcOffsetSec(now),
   };
 }
 
@@ -40,15 +46,12 @@ export function planHealthImport(
 
   // The user can have moved an imported ride to any other date.
   const externalIds = new Set<string | null>(activities.map(({ externalId }) => externalId));
-  const storedRides = account.bikes.flatMap(({ rides }) =>
-    rides.filter(({ externalId }) => externalIds.has(externalId)),
-  );
-  const startTimes = [...storedRides, ...activities.map(({ details }) => details)].map(
-    ({ startAt }) => startAt,
+  const storedRides = listRidesFromSource(account, "health").filter(({ externalId }) =>
+    externalIds.has(externalId),
   );
   return planImport(
     { source: "health", activities, deletedExternalIds: [] },
-    selectRideLog(account, startTimes, now),
+    selectRideLog(account, [...storedRides, ...activities.map(({ details }) => details)], now),
     { user: account.user, bikes: account.bikes.map(({ bike }) => bike), gearMappings: [] },
     createId,
   );
@@ -62,15 +65,7 @@ export function addDuplicateRemovalPatches(
 ): Patch[] {
   if (account.integrations.length === 0) return [...patches];
   const newRides = listCreatedRides(patches);
-  const log = selectRideLog(
-    account,
-    newRides.map(({ startAt }) => startAt),
-    now,
-  );
-  const rides = [...log.rides, ...newRides];
-  return [...patches, ...buildDuplicateRemovalPatches({ ...log, rides }, createId)];
-}
-
-export function listRidesFromSource(account: AccountRecords, source: Ride["source"]): Ride[] {
-  return account.bikes.flatMap(({ rides }) => rides.filter((ride) => ride.source === source));
+  const storedLog = selectRideLog(account, newRides, now);
+  const log = { ...storedLog, rides: [...storedLog.rides, ...newRides] };
+  return [...patches, ...buildDuplicateRemovalPatches(newRides, log, createId)];
 }

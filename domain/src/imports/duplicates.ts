@@ -1,17 +1,12 @@
 import { TEXT_LIMITS, type HiddenImport, type Ride } from "../records/index.ts";
 import { hasRatingOrNotes, isImportedRide, type ImportedRide } from "./imported-ride.ts";
-import { groupByLocalDay, isOverlapping, pairSimilarRides, type TimeSpan } from "./matching.ts";
+import { isOverlapping, overlapsAny, pairSimilarRides } from "./matching.ts";
 import type { RideLogDraft } from "./ride-log.ts";
 
-function overlapsAny(span: TimeSpan, others: readonly TimeSpan[]): boolean {
-  return others.some((other) => isOverlapping(span, other));
-}
-
-/** Returns `ride` with the rating, terrain and notes of `duplicate` added. */
-function mergeUserInput<Kept extends Ride>(ride: Kept, duplicate: Ride): Kept {
+/** Returns the rating, terrain and notes of `ride`, completed with those of `duplicate`. */
+function mergeUserInput(ride: Ride, duplicate: Ride) {
   const notes = [...new Set([ride.notes, duplicate.notes])].filter(Boolean).join("\n\n");
   return {
-    ...ride,
     terrain: ride.terrain ?? duplicate.terrain,
     feel: ride.feel ?? duplicate.feel,
     outcome: ride.outcome ?? (duplicate.bikeId === ride.bikeId ? duplicate.outcome : null),
@@ -19,51 +14,61 @@ function mergeUserInput<Kept extends Ride>(ride: Kept, duplicate: Ride): Kept {
   };
 }
 
-/** Hides the other recordings of a hidden import. Returns the rides that remain. */
+/**
+ * Hides the other recordings of a deleted, ignored or replaced import, and returns the rides that
+ * remain. A hidden duplicate hides nothing, because the recording that was kept represents it.
+ */
 function hideCopiesOfHiddenImports(
   draft: RideLogDraft,
   rides: ImportedRide[],
   hiddenImports: HiddenImport[],
 ): ImportedRide[] {
-  const removedImports = hiddenImports.filter(({ reason }) => reason !== "duplicate");
-  const knownRides = rides.filter((ride) => draft.isKnownActivity(ride));
+  const blockingImports = hiddenImports.filter(({ reason }) => reason !== "duplicate");
   for (const ride of rides) {
     if (hasRatingOrNotes(ride) || draft.isMovedByUser(ride)) continue;
-    // A hidden duplicate must not hide the recording that was kept in its place.
-    const blockingImports = overlapsAny(ride, knownRides) ? removedImports : hiddenImports;
     if (overlapsAny(ride, blockingImports)) draft.hideRide(ride, "duplicate");
   }
   return rides.filter(({ id }) => draft.rides.has(id));
 }
 
-/** Strava is preferred because it knows the bike and the moving time. */
+/**
+ * Strava is first, because it knows the bike and the moving time. A stored workout is next, because
+ * a device cannot change a ride's externalId. Then the longer recording is first.
+ */
 function sortByPreference(draft: RideLogDraft, rides: ImportedRide[]): ImportedRide[] {
+  const getRank = (ride: ImportedRide) => {
+    if (ride.source === "strava") return 0;
+    return draft.isStored(ride) ? 1 : 2;
+  };
   return [...rides].sort(
     (left, right) =>
-      Number(right.source === "strava") - Number(left.source === "strava") ||
-      Number(draft.isStored(right)) - Number(draft.isStored(left)) ||
+      getRank(left) - getRank(right) ||
       right.durationSec - left.durationSec ||
-      (left.externalId < right.externalId ? -1 : 1),
+      left.externalId.localeCompare(right.externalId),
   );
 }
 
-/** The merged ride keeps the record that is stored and has more edits, so pending edits still apply. */
+/** Selects the stored record with more edited fields, because the server tracks edits by record id. */
+function selectRecordId(draft: RideLogDraft, preferred: Ride, duplicate: Ride): string {
+  if (!draft.isStored(duplicate)) return preferred.id;
+  if (!draft.isStored(preferred)) return duplicate.id;
+  const countEdits = (ride: Ride) => Object.keys(draft.pickEditedFields(ride)).length;
+  return countEdits(duplicate) > countEdits(preferred) ? duplicate.id : preferred.id;
+}
+
+/** Leaves one ride with the provider's fields of `preferred` and the user's edits of both. */
 function mergeRecordings(
   draft: RideLogDraft,
   preferred: ImportedRide,
   duplicate: ImportedRide,
 ): ImportedRide {
-  const rankRecord = (ride: Ride) =>
-    draft.isStored(ride) ? 1 + Object.keys(draft.pickEditedFields(ride)).length : 0;
-  const { id } = rankRecord(duplicate) > rankRecord(preferred) ? duplicate : preferred;
-  const editedFields = {
-    ...draft.pickEditedFields(duplicate),
-    ...draft.pickEditedFields(preferred),
+  const { terrain, feel, outcome, notes, ...editedDetails } = draft.pickEditedFields(duplicate);
+  const editedRide = { ...preferred, ...editedDetails, ...draft.pickEditedFields(preferred) };
+  const mergedRide = {
+    ...editedRide,
+    ...mergeUserInput(editedRide, duplicate),
+    id: selectRecordId(draft, preferred, duplicate),
   };
-  const mergedRide = mergeUserInput(
-    { ...preferred, ...editedFields, id, outcome: preferred.outcome, notes: preferred.notes },
-    duplicate,
-  );
   draft.hideRide(duplicate, "duplicate");
   draft.rides.delete(preferred.id);
   draft.setRide(mergedRide);
@@ -82,22 +87,6 @@ function mergeOverlappingImports(draft: RideLogDraft, rides: ImportedRide[]): Im
   return keptRides;
 }
 
-/** Pairs manual rides with the hidden imports that they replaced despite a different start time. */
-function findReplacedImports(
-  manualRides: Ride[],
-  importedRides: ImportedRide[],
-  hiddenImports: HiddenImport[],
-  utcOffsetSec: number,
-): Map<Ride, HiddenImport> {
-  const ignoredImports = hiddenImports.filter(({ reason }) => reason === "ignored");
-  const knownSpans = [...manualRides, ...importedRides, ...ignoredImports];
-  const unmatchedImports: HiddenImport[] = [];
-  for (const hidden of hiddenImports) {
-    if (!overlapsAny(hidden, [...knownSpans, ...unmatchedImports])) unmatchedImports.push(hidden);
-  }
-  return pairSimilarRides(manualRides, unmatchedImports, utcOffsetSec);
-}
-
 /** Hides the imports that the user also logged. The manual ride stays, without any provider's field. */
 function mergeIntoManualRides(
   draft: RideLogDraft,
@@ -106,53 +95,41 @@ function mergeIntoManualRides(
   hiddenImports: HiddenImport[],
 ): void {
   const { utcOffsetSec } = draft.log;
-  if (utcOffsetSec === null || manualRides.length === 0) return;
+  const replacedImports = hiddenImports.filter(({ reason }) => reason === "replaced");
   const mergeRide = (manualRide: Ride, importedRide: ImportedRide) => {
-    draft.setRide(mergeUserInput(draft.rides.get(manualRide.id) ?? manualRide, importedRide));
-    draft.hideRide(importedRide, "duplicate");
+    const currentRide = draft.rides.get(manualRide.id) ?? manualRide;
+    draft.setRide({ ...currentRide, ...mergeUserInput(currentRide, importedRide) });
+    draft.hideRide(importedRide, "replaced");
   };
 
   // A replaced import has the true time of its manual ride, whose typed time is only approximate.
-  const replacedImports = findReplacedImports(
-    manualRides,
-    importedRides,
-    hiddenImports,
-    utcOffsetSec,
-  );
+  const earlierPairs = pairSimilarRides(manualRides, replacedImports, utcOffsetSec);
   for (const importedRide of importedRides) {
     const manualRide = manualRides.find((ride) =>
-      isOverlapping(replacedImports.get(ride) ?? ride, importedRide),
+      isOverlapping(earlierPairs.get(ride) ?? ride, importedRide),
     );
     if (manualRide) mergeRide(manualRide, importedRide);
   }
 
   const unmatchedRides = manualRides.filter(
-    (ride) =>
-      !replacedImports.has(ride) && !overlapsAny(ride, [...importedRides, ...hiddenImports]),
+    (ride) => !earlierPairs.has(ride) && !overlapsAny(ride, [...importedRides, ...replacedImports]),
   );
   const remainingImports = importedRides.filter(({ id }) => draft.rides.has(id));
-  for (const [manualRide, importedRide] of pairSimilarRides(
-    unmatchedRides,
-    remainingImports,
-    utcOffsetSec,
-  )) {
-    mergeRide(manualRide, importedRide);
-  }
+  const newPairs = pairSimilarRides(unmatchedRides, remainingImports, utcOffsetSec);
+  for (const [manualRide, importedRide] of newPairs) mergeRide(manualRide, importedRide);
 }
 
-/** Leaves one ride for each ride that was recorded more than once. A second call changes nothing. */
-export function removeDuplicates(draft: RideLogDraft): void {
-  const entries = [...draft.rides.values(), ...draft.hiddenImports.values()];
-  for (const group of groupByLocalDay(entries, draft.log.utcOffsetSec ?? 0)) {
-    const hiddenImports = group.filter((entry) => "reason" in entry);
-    const rides = group.filter((entry) => "bikeId" in entry);
+/**
+ * Leaves one ride for each ride that was recorded more than once. It compares only the days of the
+ * records `changedIds`: after the user travels, another utcOffsetSec would join earlier days wrongly.
+ */
+export function removeDuplicates(draft: RideLogDraft, changedIds: ReadonlySet<string>): void {
+  for (const { rides, hiddenImports } of draft.groupByDay()) {
+    if (![...rides, ...hiddenImports].some(({ id }) => changedIds.has(id))) continue;
     const manualRides = rides.filter(({ source }) => source === "manual");
+    const importedRides = rides.filter(isImportedRide);
 
-    const visibleImports = hideCopiesOfHiddenImports(
-      draft,
-      rides.filter(isImportedRide),
-      hiddenImports,
-    );
+    const visibleImports = hideCopiesOfHiddenImports(draft, importedRides, hiddenImports);
     const distinctImports = mergeOverlappingImports(draft, visibleImports);
     mergeIntoManualRides(draft, manualRides, distinctImports, hiddenImports);
   }

@@ -46,6 +46,12 @@ function addActivity(
   else draft.setRide(ride);
 }
 
+/** Removes the duplicates that the changes in `draft` caused. Returns the patches of both steps. */
+function finishDraft(draft: RideLogDraft): Patch[] {
+  removeDuplicates(draft, new Set(draft.buildPatches().map(({ id }) => id)));
+  return draft.buildPatches();
+}
+
 /**
  * The import of both sources: it filters the activities, mirrors the provider's changes, assigns
  * the bikes and removes duplicates. A ride's setup follows from its bikeId and startAt.
@@ -71,10 +77,10 @@ export function planImport(
   for (const activity of ridesById.values()) {
     if (!draft.isKnownActivity(activity)) addActivity(draft, source, activity, assignment);
   }
-  removeDuplicates(draft);
+  const patches = finishDraft(draft);
 
   return {
-    patches: draft.buildPatches(),
+    patches,
     importedCount: [...draft.rides.values()].filter((ride) => !draft.isStored(ride)).length,
     errorCode: findImportBikeId(assignment, null) === null ? "no_bike" : null,
   };
@@ -94,14 +100,17 @@ export function buildGearMappingPatches(
   for (const hiddenImport of draft.listHiddenImports("strava")) {
     if (hiddenImport.gearId === gearId) restoreIgnoredImport(draft, hiddenImport, assignment);
   }
-  removeDuplicates(draft);
-  return draft.buildPatches();
+  return finishDraft(draft);
 }
 
-/** Removes the duplicates among stored rides, such as an import and a ride that was logged after it. */
-export function buildDuplicateRemovalPatches(log: RideLog, createId: () => string): Patch[] {
+/** Removes the duplicates of `changedRides`, such as the import of a ride that was logged after it. */
+export function buildDuplicateRemovalPatches(
+  changedRides: readonly Ride[],
+  log: RideLog,
+  createId: () => string,
+): Patch[] {
   const draft = new RideLogDraft(log, createId);
-  removeDuplicates(draft);
+  removeDuplicates(draft, new Set(changedRides.map(({ id }) => id)));
   return draft.buildPatches();
 }
 

@@ -1,8 +1,5 @@
 import type { HiddenImport, Ride } from "../records/index.ts";
-import type { ImportSource } from "./activity.ts";
-
-/** Replaces a provider's title that is unknown or was removed. */
-export const UNTITLED_RIDE_TITLE = "Ride";
+import { UNTITLED_RIDE_TITLE, type ImportSource } from "./activity.ts";
 
 export type ImportedRide = Ride & { source: ImportSource; externalId: string };
 

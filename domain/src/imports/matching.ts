@@ -1,10 +1,11 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { compareTimestamps, type Ride } from "../records/index.ts";
 
-const MS_PER_DAY = 86_400_000;
 /** The least ratio of the shorter duration to the longer one. */
 const SIMILAR_DURATION_RATIO = 0.75;
 
-export type TimeSpan = Pick<Ride, "startAt" | "durationSec">;
+type TimeSpan = Pick<Ride, "startAt" | "durationSec">;
 
 function getStartMs(span: TimeSpan): number {
   return Date.parse(span.startAt);
@@ -15,7 +16,7 @@ function getEndMs(span: TimeSpan): number {
 }
 
 function getLocalDayIndex(span: TimeSpan, utcOffsetSec: number): number {
-  return Math.floor((getStartMs(span) + utcOffsetSec * 1000) / MS_PER_DAY);
+  return Math.floor((getStartMs(span) + utcOffsetSec * 1000) / millisecondsInDay);
 }
 
 /** True when the spans share more than half of the shorter one. */
@@ -25,36 +26,40 @@ export function isOverlapping(left: TimeSpan, right: TimeSpan): boolean {
   return overlapMs > (Math.min(left.durationSec, right.durationSec) * 1000) / 2;
 }
 
+export function overlapsAny(span: TimeSpan, others: readonly TimeSpan[]): boolean {
+  return others.some((other) => isOverlapping(span, other));
+}
+
 function hasSimilarDuration({ durationSec: left }: TimeSpan, { durationSec: right }: TimeSpan) {
   return Math.min(left, right) >= Math.max(left, right) * SIMILAR_DURATION_RATIO;
 }
 
 /**
- * Pairs each manual ride with at most one import of the same local day, bike and a similar
- * duration, nearest starts first. A hidden import has no bikeId and matches any bike.
+ * Pairs manual rides one to one with imports of the same local day and bike and a similar
+ * duration, nearest starts first. It leaves out those that an overlap already matches. A hidden
+ * import has no bikeId and matches any bike.
  */
 export function pairSimilarRides<Import extends TimeSpan & { bikeId?: string }>(
   manualRides: readonly Ride[],
   imports: readonly Import[],
   utcOffsetSec: number,
 ): Map<Ride, Import> {
-  const candidates = manualRides.flatMap((ride) =>
-    imports
-      .filter(
-        (entry) =>
-          (entry.bikeId ?? ride.bikeId) === ride.bikeId &&
-          getLocalDayIndex(entry, utcOffsetSec) === getLocalDayIndex(ride, utcOffsetSec) &&
-          hasSimilarDuration(entry, ride),
-      )
+  const isSimilar = (ride: Ride, entry: Import) =>
+    (entry.bikeId ?? ride.bikeId) === ride.bikeId &&
+    getLocalDayIndex(entry, utcOffsetSec) === getLocalDayIndex(ride, utcOffsetSec) &&
+    hasSimilarDuration(entry, ride);
+  const unmatchedRides = manualRides.filter((ride) => !overlapsAny(ride, imports));
+  const unmatchedImports = imports.filter((entry) => !overlapsAny(entry, manualRides));
+  const candidates = unmatchedRides.flatMap((ride) =>
+    unmatchedImports
+      .filter((entry) => isSimilar(ride, entry))
       .map((entry) => ({ ride, entry, gapMs: Math.abs(getStartMs(entry) - getStartMs(ride)) })),
   );
 
   const importsByRide = new Map<Ride, Import>();
-  const pairedImports = new Set<Import>();
   for (const { ride, entry } of candidates.sort((left, right) => left.gapMs - right.gapMs)) {
-    if (importsByRide.has(ride) || pairedImports.has(entry)) continue;
-    importsByRide.set(ride, entry);
-    pairedImports.add(entry);
+    const isEntryPaired = overlapsAny(entry, [...importsByRide.values()]);
+    if (!importsByRide.has(ride) && !isEntryPaired) importsByRide.set(ride, entry);
   }
   return importsByRide;
 }

@@ -1,7 +1,7 @@
 import type { HiddenImport, Ride } from "../records/index.ts";
-import type { Activity, ImportSource } from "./activity.ts";
+import { UNTITLED_RIDE_TITLE, type Activity, type ImportSource } from "./activity.ts";
 import { reassignRide, restoreIgnoredImport, type BikeAssignment } from "./bike-assignment.ts";
-import { hasRatingOrNotes, UNTITLED_RIDE_TITLE, type ImportedRide } from "./imported-ride.ts";
+import { hasRatingOrNotes } from "./imported-ride.ts";
 import { isOverlapping } from "./matching.ts";
 import type { RideLogDraft } from "./ride-log.ts";
 
@@ -9,7 +9,7 @@ import type { RideLogDraft } from "./ride-log.ts";
  * Removes the provider's data from `ride`. The ride continues as `copy`, another recording of it,
  * or as a manual ride when the user rated it or wrote notes. Otherwise it is deleted.
  */
-export function detachRide(draft: RideLogDraft, ride: ImportedRide, copy?: HiddenImport): void {
+export function detachRide(draft: RideLogDraft, ride: Ride, copy?: HiddenImport): void {
   if (!copy && !hasRatingOrNotes(ride)) {
     draft.rides.delete(ride.id);
     return;
@@ -38,6 +38,7 @@ export function mirrorDeletions(
   for (const ride of draft.listImportedRides(source)) {
     if (!deletedIds.has(ride.externalId)) continue;
     const copy = findHiddenCopy(ride, [...draft.hiddenImports.values()]);
+    // The deleted recording can be the faulty one, so the times of its copy replace its own.
     const { startAt, durationSec } = { ...ride, ...copy, ...draft.pickEditedFields(ride) };
     detachRide(draft, { ...ride, startAt, durationSec }, copy);
   }

@@ -1,7 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 import { boolean, number, object, string } from "yup";
 
-import { idSchema, timestampSchema } from "../records/index.ts";
+import { idSchema, timestampSchema, utcOffsetSchema } from "../records/index.ts";
 import { formatDefaultRideTitle } from "../rides/default-title.ts";
 import { convertToStoredUnit } from "../units/index.ts";
 import { normalizeActivity, type Activity } from "./activity.ts";
@@ -37,7 +37,7 @@ const stravaActivitySchema = object({
   gear_id: string()
     .nullable()
     .matches(/^\w{0,40}$/),
-  utc_offset: number().integer().min(-86_400).max(86_400).nullable(),
+  utc_offset: utcOffsetSchema,
 }).required();
 
 export interface StravaActivity extends Activity {

@@ -7,6 +7,7 @@ import {
 } from "../sync/index.ts";
 import type { ImportSource } from "./activity.ts";
 import { isImportedRide, type ImportedRide } from "./imported-ride.ts";
+import { groupByLocalDay } from "./matching.ts";
 
 /** The stored records that an import can affect. */
 export interface RideLog {
@@ -14,9 +15,16 @@ export interface RideLog {
   hiddenImports: readonly HiddenImport[];
   /** For each ride id, the fields that the user edited. Only the server knows them. */
   editedFieldNames: ReadonlyMap<string, readonly string[]>;
-  /** Decides which rides share a local day. With null, manual rides are not compared with imports. */
-  utcOffsetSec: number | null;
+  /** Decides which rides share a local day. */
+  utcOffsetSec: number;
 }
+
+export const EMPTY_RIDE_LOG: RideLog = {
+  rides: [],
+  hiddenImports: [],
+  editedFieldNames: new Map(),
+  utcOffsetSec: 0,
+};
 
 function indexById<Entry extends { id: string }>(entries: readonly Entry[]): Map<string, Entry> {
   return new Map(entries.map((entry) => [entry.id, entry]));
@@ -50,6 +58,14 @@ export class RideLogDraft {
     return [...this.hiddenImports.values()].filter((hidden) => hidden.source === source);
   }
 
+  groupByDay(): { rides: Ride[]; hiddenImports: HiddenImport[] }[] {
+    const entries = [...this.rides.values(), ...this.hiddenImports.values()];
+    return groupByLocalDay(entries, this.log.utcOffsetSec).map((group) => ({
+      rides: group.filter((entry) => "bikeId" in entry),
+      hiddenImports: group.filter((entry) => "reason" in entry),
+    }));
+  }
+
   isStored(ride: Ride): boolean {
     return this.storedRides.has(ride.id);
   }
@@ -81,8 +97,8 @@ export class RideLogDraft {
   }
 
   /**
-   * The order frees a unique externalId before another row takes it, and stores a new ride before
-   * its hidden duplicate, so that saving only the first patches loses no ride.
+   * A device can save only the first patches, so a new ride precedes its hidden duplicate. A hidden
+   * import precedes its ride's deletion, which the server would otherwise record as "deleted".
    */
   buildPatches(): Patch[] {
     const rides = diffRecords("ride", this.storedRides, this.rides);

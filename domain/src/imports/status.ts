@@ -1,5 +1,10 @@
 import type { ImportErrorCode } from "../api/index.ts";
-import { INTEGRATION_IDS, type AccountRecords, type Integration } from "../records/index.ts";
+import {
+  compareTimestamps,
+  INTEGRATION_IDS,
+  type AccountRecords,
+  type Integration,
+} from "../records/index.ts";
 import type { ImportSource } from "./activity.ts";
 
 export function buildDisconnectedIntegration(provider: ImportSource): Integration {
@@ -9,6 +14,7 @@ export function buildDisconnectedIntegration(provider: ImportSource): Integratio
     connected: false,
     lastSyncAt: null,
     lastErrorCode: null,
+    utcOffsetSec: null,
     gearMappings: [],
   };
 }
@@ -21,6 +27,15 @@ export function getIntegration(
     integrations.find((integration) => integration.provider === provider) ??
     buildDisconnectedIntegration(provider)
   );
+}
+
+/** Returns the offset of the provider that imported last. It is 0 only before any ride is imported. */
+export function getLatestUtcOffsetSec(integrations: readonly Integration[]): number {
+  const latestIntegration = integrations
+    .filter(({ utcOffsetSec }) => utcOffsetSec !== null)
+    .sort((left, right) => compareTimestamps(left.lastSyncAt ?? "", right.lastSyncAt ?? ""))
+    .at(-1);
+  return latestIntegration?.utcOffsetSec ?? 0;
 }
 
 /** A failed import keeps lastSyncAt, so the next one covers the same days. */

@@ -7,13 +7,14 @@ import {
   type ServiceProgress,
 } from "../service/index.ts";
 import type { Patch, PatchContext } from "../sync/index.ts";
-import { groupByLocalDay } from "./matching.ts";
 import { detachRide, findHiddenCopy } from "./provider-changes.ts";
-import { RideLogDraft, type RideLog } from "./ride-log.ts";
+import { EMPTY_RIDE_LOG, RideLogDraft, type RideLog } from "./ride-log.ts";
 
 /** A service item that counts rides which disconnecting Strava deletes. */
 export interface AffectedServiceItem extends ServiceProgress {
-  /** The hours of the manual rides that remain. priorHours includes the imported ones. */
+  /** The hours of the rides that remain, which is the least total that the item can have. */
+  remainingRideHours: number;
+  /** The part of remainingRideHours from manual rides. */
   manualRideHours: number;
 }
 
@@ -28,11 +29,9 @@ function removeStravaData(log: RideLog, createId: () => string): RideLogDraft {
   const draft = new RideLogDraft(log, createId);
   for (const { id } of draft.listHiddenImports("strava")) draft.hiddenImports.delete(id);
 
-  const entries = [...draft.listImportedRides("strava"), ...draft.listHiddenImports("health")];
-  for (const group of groupByLocalDay(entries, 0)) {
-    const healthImports = group.filter((entry) => "reason" in entry);
-    for (const ride of group.filter((entry) => "bikeId" in entry)) {
-      const unusedImports = healthImports.filter(({ id }) => draft.hiddenImports.has(id));
+  for (const { rides, hiddenImports } of draft.groupByDay()) {
+    for (const ride of rides.filter(({ source }) => source === "strava")) {
+      const unusedImports = hiddenImports.filter(({ id }) => draft.hiddenImports.has(id));
       detachRide(draft, ride, findHiddenCopy(ride, unusedImports));
     }
   }
@@ -50,14 +49,17 @@ function listAffectedItems(
   now: Date,
 ): AffectedServiceItem[] {
   const deletedRides = records.rides.filter(({ id }) => !remainingRidesById.has(id));
-  const manualRides = records.rides.filter(
-    ({ id }) => remainingRidesById.get(id)?.source === "manual",
-  );
+  const remainingRides = records.rides.flatMap(({ id }) => remainingRidesById.get(id) ?? []);
+  const manualRides = remainingRides.filter(({ source }) => source === "manual");
   return listServiceProgress(records, now).flatMap((progress) => {
     const sumHours = (rides: Ride[]) =>
       sumRideSeconds(rides, progress.component, progress.lastDoneAt) / SECONDS_PER_HOUR;
     if (progress.serviceItem.intervalHours === null || sumHours(deletedRides) === 0) return [];
-    return { ...progress, manualRideHours: sumHours(manualRides) };
+    return {
+      ...progress,
+      remainingRideHours: sumHours(remainingRides),
+      manualRideHours: sumHours(manualRides),
+    };
   });
 }
 
@@ -66,17 +68,19 @@ export function previewStravaRemoval(
   { now, createId }: PatchContext,
 ): StravaRemovalPreview {
   const rides = bikes.flatMap((records) => records.rides);
-  const log = { rides, hiddenImports, editedFieldNames: new Map(), utcOffsetSec: null };
-  const remainingRidesById = removeStravaData(log, createId).rides;
-  const deletedRideCount = rides.length - remainingRidesById.size;
+  const draft = removeStravaData({ ...EMPTY_RIDE_LOG, rides, hiddenImports }, createId);
+  const deletedRideCount = rides.length - draft.rides.size;
   return {
     deletedRideCount,
     keptRideCount: rides.filter(({ source }) => source === "strava").length - deletedRideCount,
-    affectedItems: bikes.flatMap((records) => listAffectedItems(records, remainingRidesById, now)),
+    affectedItems: bikes.flatMap((records) => listAffectedItems(records, draft.rides, now)),
   };
 }
 
-/** Returns the priorHours with which the item totals `confirmedHours` after the removal. */
+/**
+ * Returns the priorHours with which the item totals `confirmedHours` after the removal. Only manual
+ * rides are subtracted, because `calculateUsedSeconds` counts earlier imports as part of priorHours.
+ */
 export function calculateCarriedHours(
   item: AffectedServiceItem,
   confirmedHours: number,

@@ -1,4 +1,4 @@
-import { array, boolean, object, type InferType } from "yup";
+import { array, boolean, number, object, type InferType } from "yup";
 
 import { createEnumSchema, idSchema, nameSchema, timestampSchema } from "./field-schemas.ts";
 import { rideSchema } from "./ride.ts";
@@ -13,6 +13,8 @@ const gearMappingSchema = object({
   isIgnored: boolean().defined(),
 });
 
+export const utcOffsetSchema = number().integer().min(-86_400).max(86_400).nullable();
+
 export const integrationSchema = object({
   id: idSchema,
   provider: createEnumSchema(IMPORT_PROVIDERS),
@@ -20,6 +22,8 @@ export const integrationSchema = object({
   /** The last successful import. */
   lastSyncAt: timestampSchema.nullable(),
   lastErrorCode: nameSchema.nullable(),
+  /** The user's time zone at the latest import. It tells the server which rides share a local day. */
+  utcOffsetSec: utcOffsetSchema.defined(),
   gearMappings: array(gearMappingSchema).defined(),
 });
 export type Integration = InferType<typeof integrationSchema>;
@@ -30,7 +34,8 @@ export const hiddenImportSchema = rideSchema
   .shape({
     source: createEnumSchema(IMPORT_PROVIDERS),
     externalId: nameSchema,
-    reason: createEnumSchema(["deleted", "ignored", "duplicate"]),
+    /** "duplicate" is a copy of another import. "replaced" is a duplicate of a manual ride. */
+    reason: createEnumSchema(["deleted", "ignored", "duplicate", "replaced"]),
   });
 export type HiddenImport = InferType<typeof hiddenImportSchema>;
 

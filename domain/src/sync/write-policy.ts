@@ -57,7 +57,9 @@ export const DEVICE_WRITE_POLICIES: Record<RecordType, WritePolicy> = {
   },
   integration: {
     create: integrationSchema.shape({ provider: createEnumSchema(["health"]) }),
-    update: integrationSchema.pick(["connected", "lastSyncAt", "lastErrorCode"]).partial(),
+    update: integrationSchema
+      .pick(["connected", "lastSyncAt", "lastErrorCode", "utcOffsetSec"])
+      .partial(),
   },
   hiddenImport: { create: hiddenImportSchema },
 };

@@ -1,4 +1,4 @@
-import { deleteHealthWorkoutsEndpoint, MAX_DELETED_WORKOUT_COUNT } from "@detent/domain/imports";
+import { deleteHealthWorkoutsEndpoint } from "@detent/domain/api";
 import { idSchema } from "@detent/domain/records";
 import { array, object } from "yup";
 
@@ -6,6 +6,8 @@ import type { AppDependencies } from "../dependencies.ts";
 import type { Router } from "../http/router.ts";
 import { writeRecords } from "../records/record-writer.ts";
 import { storeImportBatch } from "./store-imports.ts";
+
+const MAX_DELETED_WORKOUT_COUNT = 10_000;
 
 const deletionsSchema = object({
   externalIds: array(idSchema).max(MAX_DELETED_WORKOUT_COUNT).defined(),

@@ -14,7 +14,7 @@ import { and, eq, inArray } from "drizzle-orm";
 
 import { listRecords } from "../records/read-records.ts";
 import type { RecordWriter } from "../records/record-writer.ts";
-import { listStartTimes, loadRideLog } from "./load-ride-log.ts";
+import { listRideLogEntries, loadRideLog } from "./load-ride-log.ts";
 
 const IMPORT_RECORD_TYPES: RecordType[] = ["ride", "hiddenImport"];
 
@@ -56,13 +56,15 @@ export async function storeImportBatch(
 ): Promise<ImportResult> {
   const { source, activities, deletedExternalIds } = batch;
   const externalIds = [...activities.map(({ externalId }) => externalId), ...deletedExternalIds];
-  const storedStartTimes = await listStartTimes(writer, (table) =>
+  const storedEntries = await listRideLogEntries(writer.transaction, writer.userId, (table) =>
     and(eq(table.source, source), inArray(table.externalId, externalIds)),
   );
-  const startTimes = [...storedStartTimes, ...activities.map(({ details }) => details.startAt)];
 
   const assignment = await loadBikeAssignment(writer, gearMappings);
-  const log = await loadRideLog(writer, startTimes);
+  const log = await loadRideLog(writer, [
+    ...storedEntries,
+    ...activities.map(({ details }) => details),
+  ]);
   const { patches, ...result } = planImport(batch, log, assignment, randomUUID);
   await writeImportPatches(writer, patches);
   return result;
@@ -73,11 +75,7 @@ export async function storeImportBatch(
  * that Strava or another device stored while it was offline.
  */
 export async function removeSyncedDuplicates(writer: RecordWriter): Promise<void> {
-  const startTimes = writer.written.ride?.map(({ startAt }) => startAt) ?? [];
-  if (startTimes.length === 0) return;
-  const integrations = await listRecords(writer.transaction, writer.userId, "integration");
-  if (integrations.length === 0) return;
-
-  const log = await loadRideLog(writer, startTimes);
-  await writeImportPatches(writer, buildDuplicateRemovalPatches(log, randomUUID));
+  const writtenRides = writer.written.ride ?? [];
+  const log = await loadRideLog(writer, writtenRides);
+  await writeImportPatches(writer, buildDuplicateRemovalPatches(writtenRides, log, randomUUID));
 }

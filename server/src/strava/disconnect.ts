@@ -5,7 +5,7 @@ import { buildDisconnectedIntegration, buildStravaRemovalPatches } from "@detent
 import { eq } from "drizzle-orm";
 
 import type { AppDependencies } from "../dependencies.ts";
-import { listStartTimes, loadRideLog } from "../imports/load-ride-log.ts";
+import { listRideLogEntries, loadRideLog } from "../imports/load-ride-log.ts";
 import { writeImportPatches } from "../imports/store-imports.ts";
 import { writeRecords } from "../records/record-writer.ts";
 import { revokeStravaAccess } from "./revoke-access.ts";
@@ -18,8 +18,10 @@ export async function disconnectStrava(
 ): Promise<void> {
   const priorHoursAt = dependencies.getNow().toISOString();
   await writeRecords(dependencies.database, userId, async (writer) => {
-    const startTimes = await listStartTimes(writer, (table) => eq(table.source, "strava"));
-    const log = await loadRideLog(writer, startTimes);
+    const stravaEntries = await listRideLogEntries(writer.transaction, userId, (table) =>
+      eq(table.source, "strava"),
+    );
+    const log = await loadRideLog(writer, stravaEntries);
     await writeImportPatches(writer, buildStravaRemovalPatches(log, randomUUID));
 
     for (const { id, priorHours } of serviceItems) {

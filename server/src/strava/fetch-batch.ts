@@ -5,9 +5,10 @@ import {
   type StravaActivity,
 } from "@detent/domain/imports";
 import type { Integration } from "@detent/domain/records";
+import { and, eq, gt } from "drizzle-orm";
 
 import type { AppDependencies } from "../dependencies.ts";
-import { listExternalIdsSince } from "../imports/load-ride-log.ts";
+import { listRideLogEntries } from "../imports/load-ride-log.ts";
 import { StravaApiClient } from "./api-client.ts";
 import type { ImportJob } from "./jobs.ts";
 
@@ -36,6 +37,17 @@ async function fetchNewGearMappings(
   return newMappings;
 }
 
+async function listStoredActivityIds(
+  { database }: AppDependencies,
+  userId: string,
+  startedAfter: string,
+): Promise<string[]> {
+  const entries = await listRideLogEntries(database, userId, (table) =>
+    and(eq(table.source, "strava"), gt(table.startAt, startedAfter)),
+  );
+  return entries.flatMap(({ externalId }) => externalId ?? []);
+}
+
 /** Reads the job's activity or the import window. Only status 404 for an activity confirms its deletion. */
 export async function fetchStravaBatch(
   dependencies: AppDependencies,
@@ -48,7 +60,7 @@ export async function fetchStravaBatch(
   const activities = activityId ? [] : await client.listActivities(windowStart);
   const expectedIds = activityId
     ? [activityId]
-    : await listExternalIdsSince(dependencies.database, userId, "strava", windowStart);
+    : await listStoredActivityIds(dependencies, userId, windowStart);
 
   const listedIds = new Set(activities.map(({ externalId }) => externalId));
   const unlistedIds = expectedIds.filter((id) => !listedIds.has(id));

@@ -1,9 +1,7 @@
 import type { ImportResult } from "@detent/domain/api";
 import { buildImportStatus, type StravaActivity } from "@detent/domain/imports";
 import { compareTimestamps, type Integration } from "@detent/domain/records";
-import { eq } from "drizzle-orm";
 
-import { stravaConnections } from "../db/tables/strava.ts";
 import type { AppDependencies } from "../dependencies.ts";
 import { storeImportBatch } from "../imports/store-imports.ts";
 import { writeRecords, type RecordWriter } from "../records/record-writer.ts";
@@ -12,17 +10,13 @@ import { enqueueJob, type ImportJob } from "./jobs.ts";
 import { assertSubscription, getConnectedIntegration } from "./preconditions.ts";
 import { StravaError, StravaRateLimitError } from "./request.ts";
 
-async function storeUtcOffset(writer: RecordWriter, activities: StravaActivity[]): Promise<void> {
-  const utcOffsetSec = activities
+function findLatestUtcOffsetSec(activities: StravaActivity[]): number | null {
+  const latestRide = activities
     // A virtual ride has the time zone of its virtual course.
-    .filter((activity) => activity.isOutdoorRide && activity.utcOffsetSec !== null)
+    .filter(({ isOutdoorRide }) => isOutdoorRide)
     .sort((left, right) => compareTimestamps(left.details.startAt, right.details.startAt))
-    .at(-1)?.utcOffsetSec;
-  if (utcOffsetSec === undefined) return;
-  await writer.transaction
-    .update(stravaConnections)
-    .set({ utcOffsetSec })
-    .where(eq(stravaConnections.userId, writer.userId));
+    .at(-1);
+  return latestRide?.utcOffsetSec ?? null;
 }
 
 /** The integration is read again under the user's lock, because another request can have changed it. */
@@ -31,10 +25,9 @@ async function storeStravaBatch(writer: RecordWriter, batch: StravaBatch): Promi
   const knownGearIds = integration.gearMappings.map(({ gearId }) => gearId);
   const newMappings = batch.newGearMappings.filter(({ gearId }) => !knownGearIds.includes(gearId));
   const gearMappings = [...integration.gearMappings, ...newMappings];
-  if (newMappings.length > 0)
-    await writer.updateRecord("integration", integration.id, { gearMappings });
+  const utcOffsetSec = findLatestUtcOffsetSec(batch.activities) ?? integration.utcOffsetSec;
 
-  await storeUtcOffset(writer, batch.activities);
+  await writer.updateRecord("integration", integration.id, { gearMappings, utcOffsetSec });
   return storeImportBatch(writer, batch, gearMappings);
 }
 

@@ -6,7 +6,7 @@ import { INTEGRATION_IDS } from "@detent/domain/records";
 import { subSeconds } from "date-fns";
 import { eq } from "drizzle-orm";
 
-import { listStartTimes, loadRideLog } from "../imports/load-ride-log.ts";
+import { listRideLogEntries, loadRideLog } from "../imports/load-ride-log.ts";
 import { loadBikeAssignment, writeImportPatches } from "../imports/store-imports.ts";
 import { getRecord } from "../records/read-records.ts";
 import type { RecordWriter } from "../records/record-writer.ts";
@@ -30,8 +30,10 @@ export async function mapGear(
   );
   await writer.updateRecord("integration", integration.id, { gearMappings });
 
-  const startTimes = await listStartTimes(writer, (table) => eq(table.gearId, gearId));
-  const log = await loadRideLog(writer, startTimes);
+  const gearEntries = await listRideLogEntries(transaction, userId, (table) =>
+    eq(table.gearId, gearId),
+  );
+  const log = await loadRideLog(writer, gearEntries);
   const assignment = await loadBikeAssignment(writer, gearMappings);
   const patches = buildGearMappingPatches(gearId, log, assignment, randomUUID);
   await writeImportPatches(writer, patches);

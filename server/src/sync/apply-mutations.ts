@@ -2,6 +2,7 @@ import { ApiError } from "@detent/domain/api";
 import { validatePatch, type Mutation, type MutationRejection } from "@detent/domain/sync";
 
 import { getSqlState, type Database } from "../db/database.ts";
+import { removeSyncedDuplicates } from "../imports/store-imports.ts";
 import { writeRecords, type RecordWriter } from "../records/record-writer.ts";
 import { applyPatch } from "./apply-patch.ts";
 
@@ -50,6 +51,7 @@ export async function applyMutations(
         rejections.push({ mutationId: mutation.id, error: cause.toJSON() });
       }
     }
+    await removeSyncedDuplicates(writer);
     return rejections;
   });
 }
