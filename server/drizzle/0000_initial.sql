@@ -73,6 +73,7 @@ CREATE TABLE "integrations" (
 	"connected" boolean NOT NULL,
 	"last_sync_at" timestamp (3) with time zone,
 	"last_error_code" text,
+	"utc_offset_sec" integer,
 	"gear_mappings" jsonb NOT NULL,
 	CONSTRAINT "integrations_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -246,8 +247,7 @@ CREATE TABLE "strava_connections" (
 	"athlete_id" text NOT NULL,
 	"encrypted_access_token" text NOT NULL,
 	"encrypted_refresh_token" text NOT NULL,
-	"access_token_expires_at" timestamp (3) with time zone NOT NULL,
-	"utc_offset_sec" integer
+	"access_token_expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tombstones" (
@@ -322,6 +322,7 @@ CREATE INDEX "integrations_revision_index" ON "integrations" USING btree ("user_
 CREATE INDEX "oauth_identities_user_index" ON "oauth_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rides_revision_index" ON "rides" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rides_start_index" ON "rides" USING btree ("user_id","bike_id","start_at");--> statement-breakpoint
+CREATE INDEX "rides_user_start_index" ON "rides" USING btree ("user_id","start_at");--> statement-breakpoint
 CREATE INDEX "service_items_revision_index" ON "service_items" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "service_logs_revision_index" ON "service_logs" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "service_logs_item_index" ON "service_logs" USING btree ("user_id","service_item_id");--> statement-breakpoint

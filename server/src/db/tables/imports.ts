@@ -12,6 +12,7 @@ export const integrations = pgTable(
     connected: boolean().notNull(),
     lastSyncAt: isoTimestamp(),
     lastErrorCode: text(),
+    utcOffsetSec: integer(),
     gearMappings: jsonb().$type<Integration["gearMappings"]>().notNull(),
   },
   (table) => defineRecordKeys("integrations", table),

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text } from "drizzle-orm/pg-core";
+import { index, pgTable, text } from "drizzle-orm/pg-core";
 
 import { isoTimestamp } from "../columns.ts";
 import { defineUserIdColumn } from "./users.ts";
@@ -19,8 +19,6 @@ export const stravaConnections = pgTable(
     encryptedAccessToken: text().notNull(),
     encryptedRefreshToken: text().notNull(),
     accessTokenExpiresAt: isoTimestamp().notNull(),
-    /** From the latest activity. It decides which rides share a local day. */
-    utcOffsetSec: integer(),
   },
   (table) => [index("strava_connections_athlete_index").on(table.athleteId)],
 );
