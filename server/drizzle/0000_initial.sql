@@ -250,6 +250,15 @@ CREATE TABLE "strava_connections" (
 	"access_token_expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"purchase_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
 CREATE TABLE "tombstones" (
 	"user_id" uuid NOT NULL,
 	"type" text NOT NULL,
@@ -312,6 +321,7 @@ ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_bike_fk" FOREIGN KEY (
 ALTER TABLE "tune_sessions" ADD CONSTRAINT "tune_sessions_setup_fk" FOREIGN KEY ("user_id","bike_id","base_setup_id") REFERENCES "public"."setups"("user_id","bike_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strava_authorizations" ADD CONSTRAINT "strava_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strava_connections" ADD CONSTRAINT "strava_connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bikes_revision_index" ON "bikes" USING btree ("user_id","revision");--> statement-breakpoint
@@ -332,4 +342,5 @@ CREATE INDEX "setups_revision_index" ON "setups" USING btree ("user_id","revisio
 CREATE INDEX "setups_created_index" ON "setups" USING btree ("user_id","bike_id","created_at");--> statement-breakpoint
 CREATE INDEX "tune_sessions_revision_index" ON "tune_sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "strava_connections_athlete_index" ON "strava_connections" USING btree ("athlete_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tombstones_revision_index" ON "tombstones" USING btree ("user_id","revision");
