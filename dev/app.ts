@@ -19,7 +19,7 @@ const { hostname } = isBrowser
 const adapters = {
   ...(isBrowser ? createBrowserAdapters() : createDeviceAdapters()),
   apiUrl: `http://${hostname}:${String(process.env.EXPO_PUBLIC_API_PORT)}`,
-  storeBilling: createFakeStoreBilling(),
+  storeBilling: createFakeStoreBilling(Platform.OS === "android" ? "playStore" : "appStore"),
   health: Platform.OS === "android" ? null : createFakeHealthSource(),
 };
 

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { View } from "react-native";
 
+import { SubscriptionCard } from "@/components/billing/subscription-card";
 import { ReminderSettingsCard } from "@/components/service/reminder-settings-card";
 import { SyncStatus } from "@/components/sync/sync-status";
 import { TabHeader } from "@/components/ui/header";
@@ -26,6 +27,7 @@ export function SettingsScreen() {
       }
     >
       <RiderCards />
+      <SubscriptionCard />
       <UnitsCard />
       <ThemeCard />
       <ReminderSettingsCard />

@@ -1,5 +1,26 @@
+import { ApiError, type StoreName } from "@detent/domain/api";
+import { object, string } from "yup";
+
 import type { BillingStore } from "@/server/src/billing/store";
 
+const receiptSchema = object({
+  purchaseId: string().required(),
+  accountId: string(),
+  expiresAt: string().required().datetime(),
+}).json();
+
+function createFakeBillingStore(name: StoreName): BillingStore {
+  return {
+    name,
+    verifyReceipt: (receipt) =>
+      receiptSchema.validate(receipt, { stripUnknown: true }).catch(() => {
+        throw new ApiError("invalid_receipt", "receipt must come from the fake store");
+      }),
+    verifyNotification: () => Promise.resolve(null),
+  };
+}
+
+/** Both stores accept the unsigned JSON receipts of dev/fakes/store-billing.ts. */
 export function createFakeBillingStores(): BillingStore[] {
-  return [];
+  return [createFakeBillingStore("appStore"), createFakeBillingStore("playStore")];
 }

@@ -13,6 +13,7 @@ export const HOURLY_RATE_LIMITS = {
   signInPerClient: 300,
   advicePerUser: 300,
   providerCallPerUser: 60,
+  receiptPerUser: 120,
 } as const;
 
 type RateLimitDependencies = Pick<AppDependencies, "database" | "keyring">;

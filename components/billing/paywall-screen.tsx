@@ -1,0 +1,114 @@
+import type { PlanId } from "@detent/domain/api";
+import { hasActiveSubscription } from "@detent/domain/records";
+import { useMutation } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ConnectionNotice } from "@/components/ui/connection-notice";
+import { StackHeader } from "@/components/ui/header";
+import { LegalLinks } from "@/components/ui/legal-links";
+import { LoadingState } from "@/components/ui/loading-state";
+import { navigateBack } from "@/components/ui/navigation";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useAdapters } from "@/hooks/use-app";
+import { useBilling } from "@/hooks/use-billing";
+import { useNow } from "@/hooks/use-now";
+import { useUser } from "@/hooks/use-records";
+import { useIsConnected } from "@/hooks/use-sync";
+import { useToast } from "@/hooks/use-toast";
+
+import { BenefitsCard } from "./benefits-card";
+import { BillingNotice } from "./billing-notice";
+import { PaywallIntro } from "./paywall-intro";
+import { formatPlanPrice, PlanPicker } from "./plan-picker";
+import { STORES } from "./stores";
+import { usePlanProducts } from "./use-plan-products";
+
+/** Covers a purchase, a restore, an approved pending purchase and a purchase on another device. */
+function useCloseWhenSubscribed(): void {
+  const isSubscriber = hasActiveSubscription(useUser(), useNow());
+  const { showToast } = useToast();
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSubscriber) return;
+      showToast({ text: "Detent Pro is on", tone: "success" });
+      navigateBack();
+    }, [isSubscriber, showToast]),
+  );
+}
+
+export function PaywallScreen() {
+  useCloseWhenSubscribed();
+  const billing = useBilling();
+  const storeLabel = STORES[useAdapters().storeBilling.storeName].label;
+  const isConnected = useIsConnected();
+  const productsQuery = usePlanProducts(isConnected);
+  const products = isConnected ? productsQuery.data : undefined;
+  const [planId, setPlanId] = useState<PlanId>("yearly");
+  const { mutate, isPending, variables, data, error } = useMutation({
+    mutationFn: (action: "purchase" | "restore") =>
+      action === "purchase" ? billing.purchase(planId) : billing.restore(),
+  });
+
+  function renderPlans() {
+    if (!isConnected) return <ConnectionNotice text="Prices appear when you’re back online." />;
+    if (products) {
+      return <PlanPicker products={products} selectedPlanId={planId} onSelect={setPlanId} />;
+    }
+    if (productsQuery.isPending) return <LoadingState text="Getting prices" />;
+    return (
+      <Notice
+        tone="danger"
+        title="Prices didn’t load"
+        text={`Detent Pro isn’t available from ${storeLabel} right now.`}
+      >
+        <Button
+          label="Try again"
+          variant="secondary"
+          size="compact"
+          onPress={() => void productsQuery.refetch()}
+        />
+      </Notice>
+    );
+  }
+
+  const footer = (
+    <>
+      <BillingNotice result={data} error={error} />
+      <Button
+        label={products ? `Subscribe for ${formatPlanPrice(products, planId)}` : "Subscribe"}
+        isLoading={isPending && variables === "purchase"}
+        isDisabled={!products || (isPending && variables === "restore")}
+        onPress={() => mutate("purchase")}
+      />
+      <Button
+        label="Restore purchases"
+        variant="ghost"
+        size="compact"
+        className="-my-1"
+        isLoading={isPending && variables === "restore"}
+        isDisabled={!isConnected || (isPending && variables === "purchase")}
+        onPress={() => mutate("restore")}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title="Detent Pro" />} footer={footer}>
+      <PaywallIntro />
+      <BenefitsCard />
+      {renderPlans()}
+      <View className="-mb-5">
+        <Text variant="caption" className="text-center">
+          Renews automatically until you cancel. Cancel in {storeLabel} at least a day before it
+          renews.
+        </Text>
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+}
