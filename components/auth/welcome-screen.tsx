@@ -1,23 +1,18 @@
-import { router } from "expo-router";
-import Mail from "lucide-react-native/icons/mail";
 import { useWindowDimensions, View } from "react-native";
 
 import { BrandDial } from "@/components/suspension/brand-dial";
-import { Button } from "@/components/ui/button";
 import { AccentTitle } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+
+import { SignInButtons } from "./sign-in-buttons";
 
 const COMPACT_HEIGHT = 700;
 
 export function WelcomeScreen() {
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   return (
-    <Screen
-      footer={
-        <Button label="Continue with email" icon={Mail} onPress={() => router.push("/sign-in")} />
-      }
-    >
+    <Screen footer={<SignInButtons />}>
       <View className="grow justify-center gap-3 pt-5">
         <View className={isCompact ? "items-center" : "mb-6 items-center"}>
           <BrandDial size={isCompact ? 130 : 200} />
