@@ -2,6 +2,7 @@ import type { CurrentSetupSummary, SuspensionSummary } from "@detent/domain/gara
 import { formatSuspensionName } from "@detent/domain/records";
 import { router } from "expo-router";
 import Gauge from "lucide-react-native/icons/gauge";
+import History from "lucide-react-native/icons/rotate-ccw-clock";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -52,7 +53,7 @@ export function CurrentSetupCard({ bikeId, currentSetup, children }: CurrentSetu
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-1">
         <View className="flex-1">
           <Text role="heading" variant="strong">
             Current setup
@@ -60,6 +61,14 @@ export function CurrentSetupCard({ bikeId, currentSetup, children }: CurrentSetu
           {name ? <Text variant="caption">{name}</Text> : null}
         </View>
         <SetupStatusBadge status={status} isCurrent />
+        <Button
+          label="View setup history"
+          icon={History}
+          variant="ghost"
+          size="icon"
+          className="-my-2.5 -mr-2.5"
+          onPress={() => router.push(`/bikes/${bikeId}/setups`)}
+        />
       </View>
       {suspension.map((summary) =>
         summary.settings.length === 0 ? (

@@ -15,8 +15,9 @@ import { useToast } from "@/hooks/use-toast";
 
 import { RideForm } from "./ride-form";
 
-function formatSavedMessage(outcome: Outcome | null): string {
-  return outcome === null ? "Ride saved" : `Ride saved. ${OUTCOME_MESSAGES[outcome]}`;
+function formatSavedMessage(outcome: Outcome | null, hasReplacedImport = false): string {
+  const savedText = hasReplacedImport ? "Saved in place of the imported ride" : "Ride saved";
+  return outcome === null ? savedText : `${savedText}. ${OUTCOME_MESSAGES[outcome]}`;
 }
 
 export function LogRideScreen() {
@@ -27,14 +28,14 @@ export function LogRideScreen() {
   if (!records) return <MissingRecordScreen recordName="bike" />;
 
   const saveRide = async (details: RideDetails, outcome: Outcome | null) => {
-    await logRide(store, records, { ...details, outcome });
+    const { hasReplacedImport } = await logRide(store, records, { ...details, outcome });
     const savedOutcome = findOpenTrialAt(records, details.startAt) ? outcome : null;
     const offer = readRevertOffer(store, records.bike.id);
     if (offer && savedOutcome === "worse") {
       setRevertOffer(offer);
       return;
     }
-    showToast({ text: formatSavedMessage(savedOutcome), tone: "success" });
+    showToast({ text: formatSavedMessage(savedOutcome, hasReplacedImport), tone: "success" });
     navigateBack();
   };
 

@@ -1,4 +1,4 @@
-import { joinDetails, type Ride } from "@detent/domain/records";
+import type { Ride } from "@detent/domain/records";
 import { formatDuration, formatQuantity } from "@detent/domain/units";
 import { router } from "expo-router";
 import Mountain from "lucide-react-native/icons/mountain";
@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { useUser } from "@/hooks/use-records";
 
 import { FeelScore } from "./feel-score";
+import { joinRowDetails } from "./join-row-details";
 
 /** A ride in a list. Pressing it opens Ride Detail. */
 export function RideRow({ ride, dateText }: { ride: Ride; dateText: string }) {
@@ -16,7 +17,7 @@ export function RideRow({ ride, dateText }: { ride: Ride; dateText: string }) {
     <ListRow
       icon={Mountain}
       title={ride.title || "Ride"}
-      subtitle={joinDetails([dateText, formatDuration(ride.durationSec), distanceText])}
+      subtitle={joinRowDetails([dateText, formatDuration(ride.durationSec), distanceText])}
       trailing={ride.feel === null ? null : <FeelScore feel={ride.feel} />}
       onPress={() => router.push(`/rides/${ride.id}`)}
     />

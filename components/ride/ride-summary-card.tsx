@@ -1,6 +1,5 @@
 import { joinDetails, TERRAIN_LABELS, type Ride } from "@detent/domain/records";
 import {
-  formatDuration,
   formatMagnitude,
   formatRelativeDate,
   formatTime,
@@ -16,6 +15,18 @@ import { useNow } from "@/hooks/use-now";
 import { useUser } from "@/hooks/use-records";
 
 import { ELEVATION_UNITS } from "./ride-form-values";
+
+/** Shows "45 min" or "1:40 h", which leaves room for three metrics on a 320 pt screen. */
+function DurationMetric({ durationSec }: { durationSec: number }) {
+  const totalMinutes = Math.round(durationSec / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = String(totalMinutes % 60);
+  const metric =
+    hours === 0
+      ? { value: minutes, unit: "min" }
+      : { value: `${hours}:${minutes.padStart(2, "0")}`, unit: "h" };
+  return <Metric label="Duration" {...metric} variant="smallNumber" />;
+}
 
 interface LengthMetricProps {
   label: string;
@@ -47,8 +58,8 @@ export function RideSummaryCard({ ride }: { ride: Ride }) {
           ride.terrain && TERRAIN_LABELS[ride.terrain],
         ])}
       />
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-        <Metric label="Duration" value={formatDuration(ride.durationSec)} variant="smallNumber" />
+      <View className="flex-row flex-wrap gap-x-7 gap-y-2">
+        <DurationMetric durationSec={ride.durationSec} />
         <LengthMetric label="Distance" lengthM={ride.distanceM} unit={unitsDistance} />
         <LengthMetric
           label="Elevation"

@@ -6,6 +6,7 @@ import { useNow } from "@/hooks/use-now";
 
 import { BikeServiceFooter } from "./bike-service-footer";
 import { ComponentServiceCard } from "./component-service-card";
+import { RemindersOffNotice } from "./reminders-off-notice";
 
 /** The components of one bike, most urgent first. There are at most five, so the list is not virtualised. */
 export function BikeServiceList({ records }: { records: BikeRecords }) {
@@ -19,6 +20,7 @@ export function BikeServiceList({ records }: { records: BikeRecords }) {
           now={now}
         />
       ))}
+      {!records.bike.archived && <RemindersOffNotice />}
       <BikeServiceFooter records={records} now={now} />
     </View>
   );

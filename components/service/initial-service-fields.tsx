@@ -4,8 +4,9 @@ import { View } from "react-native";
 
 import { CheckboxRow } from "@/components/ui/checkbox-row";
 import { Field } from "@/components/ui/form/field";
+import { NumberField } from "@/components/ui/form/text-field";
 
-import { LastServiceField, PriorHoursField } from "./prior-usage-fields";
+import { LastServiceField } from "./last-service-field";
 
 interface InitialServiceFieldsProps {
   /** The path of an InitialServiceValues object in the form. */
@@ -38,7 +39,13 @@ export function InitialServiceFields({ name, component }: InitialServiceFieldsPr
         ))}
       </Field>
       <LastServiceField name={`${name}.lastServiceDate`} />
-      <PriorHoursField name={`${name}.priorHours`} />
+      <NumberField
+        name={`${name}.priorHours`}
+        label="Hours so far"
+        unit="h"
+        placeholder="0"
+        hint="Since the last service, or since new. Rides you log by hand are added on top."
+      />
     </View>
   );
 }

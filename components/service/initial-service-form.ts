@@ -1,11 +1,17 @@
+import { NUMBER_LIMITS } from "@detent/domain/records";
 import { OPTIONAL_PRESET_TASKS, type InitialServiceInput } from "@detent/domain/service";
-import { array, string } from "yup";
+import { readNumberInput } from "@detent/domain/units";
+import { array, object, string } from "yup";
 
-import { createPriorUsageSchema, readPriorUsage, type PriorUsageValues } from "./prior-usage-form";
+import { createNumberInputSchema } from "@/components/ui/form/input-schemas";
 
-export interface InitialServiceValues extends PriorUsageValues {
+import { createServiceDateSchema } from "./service-date-schema";
+
+export interface InitialServiceValues {
   /** The deselected presets, so that the selection holds while brand and model are still being typed. */
   excludedTasks: readonly string[];
+  lastServiceDate: Date | null;
+  priorHours: string;
 }
 
 export const INITIAL_SERVICE_VALUES: InitialServiceValues = {
@@ -15,9 +21,13 @@ export const INITIAL_SERVICE_VALUES: InitialServiceValues = {
 };
 
 export function createInitialServiceSchema(getNow: () => Date) {
-  return createPriorUsageSchema(getNow).shape({ excludedTasks: array(string()) });
+  return object({
+    excludedTasks: array(string()),
+    lastServiceDate: createServiceDateSchema(getNow),
+    priorHours: createNumberInputSchema({ range: NUMBER_LIMITS.priorHours, unitLabel: "hours" }),
+  });
 }
 
 export function readInitialService(values: InitialServiceValues): InitialServiceInput {
-  return { ...readPriorUsage(values), excludedTasks: values.excludedTasks };
+  return { ...values, priorHours: readNumberInput(values.priorHours) ?? 0 };
 }

@@ -10,6 +10,7 @@ import Wrench from "lucide-react-native/icons/wrench";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { SyncStatus } from "@/components/sync/sync-status";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/header";
@@ -47,7 +48,9 @@ export function ServiceScreen() {
     now,
   );
   const header = (
-    <TabHeader overline={formatDueSummary(componentProgressList)} title="Service due" />
+    <TabHeader overline={formatDueSummary(componentProgressList)} title="Service due">
+      <SyncStatus />
+    </TabHeader>
   );
 
   if (bikes.length === 0) {

@@ -1,32 +1,45 @@
 import { NUMBER_LIMITS, TEXT_LIMITS } from "@detent/domain/records";
 import {
-  getEffectivePriorHours,
+  getTotalHoursInput,
   isSameTask,
-  type ServiceItemInput,
+  sumTaskRideHours,
   type ServiceProgress,
+  type TaskInput,
+  type TaskTarget,
 } from "@detent/domain/service";
 import { formatNumber, readNumberInput } from "@detent/domain/units";
+import { object, string } from "yup";
 
 import { createNumberInputSchema, createTextInputSchema } from "@/components/ui/form/input-schemas";
 
-import { createPriorUsageSchema, readPriorUsage, type PriorUsageValues } from "./prior-usage-form";
+import { createServiceDateSchema } from "./service-date-schema";
 
-export interface TaskFormValues extends PriorUsageValues {
+export interface TaskFormValues {
   task: string;
   intervalHours: string;
   intervalDays: string;
+  lastServiceDate: Date | null;
+  totalHours: string;
 }
 
-/** Null and 0 both leave the field empty. */
 function formatNumberInput(value: number | null): string {
-  return value ? formatNumber(value, 2) : "";
+  return value === null ? "" : formatNumber(value, 2);
+}
+
+/** Returns the lowest valid totalHours: the hours of the stored rides, rounded down to one decimal. */
+export function calculateMinTotalHours(
+  target: TaskTarget,
+  lastServiceDate: Date | null,
+  now: Date,
+): number {
+  return Math.floor(sumTaskRideHours(target, lastServiceDate, now) * 10) / 10;
 }
 
 export function formatTaskFields({
   task,
   intervalHours,
   intervalDays,
-}: Pick<ServiceItemInput, "task" | "intervalHours" | "intervalDays">) {
+}: Pick<TaskInput, "task" | "intervalHours" | "intervalDays">) {
   return {
     task,
     intervalHours: formatNumberInput(intervalHours),
@@ -36,18 +49,22 @@ export function formatTaskFields({
 
 export function buildTaskFormValues(original: ServiceProgress | undefined): TaskFormValues {
   if (!original)
-    return { task: "", intervalHours: "", intervalDays: "", lastServiceDate: null, priorHours: "" };
-  const { serviceItem, lastDoneAt } = original;
+    return { task: "", intervalHours: "", intervalDays: "", lastServiceDate: null, totalHours: "" };
+  const { serviceItem } = original;
   return {
     ...formatTaskFields(serviceItem),
     lastServiceDate:
       serviceItem.initialDoneAt === null ? null : new Date(serviceItem.initialDoneAt),
-    priorHours: formatNumberInput(getEffectivePriorHours(serviceItem, lastDoneAt)),
+    totalHours: formatNumberInput(getTotalHoursInput(original)),
   };
 }
 
-export function createTaskFormSchema(otherTasks: readonly string[], getNow: () => Date) {
-  return createPriorUsageSchema(getNow).shape({
+export function createTaskFormSchema(
+  target: TaskTarget,
+  otherTasks: readonly string[],
+  getNow: () => Date,
+) {
+  return object({
     task: createTextInputSchema(TEXT_LIMITS.name)
       .test(
         "unique",
@@ -67,14 +84,25 @@ export function createTaskFormSchema(otherTasks: readonly string[], getNow: () =
       unitLabel: "days",
       isInteger: true,
     }),
+    lastServiceDate: createServiceDateSchema(getNow),
+    totalHours: string().when("lastServiceDate", ([lastServiceDate]: (Date | null)[]) =>
+      createNumberInputSchema({
+        range: {
+          min: calculateMinTotalHours(target, lastServiceDate ?? null, getNow()),
+          max: NUMBER_LIMITS.priorHours.max,
+        },
+        unitLabel: "hours",
+      }),
+    ),
   });
 }
 
-export function readTaskForm(values: TaskFormValues): ServiceItemInput {
+export function readTaskForm(values: TaskFormValues): TaskInput {
   return {
-    ...readPriorUsage(values),
     task: values.task.trim(),
     intervalHours: readNumberInput(values.intervalHours),
     intervalDays: readNumberInput(values.intervalDays),
+    lastServiceDate: values.lastServiceDate,
+    totalHours: readNumberInput(values.totalHours),
   };
 }

@@ -13,15 +13,10 @@ import { Form } from "@/components/ui/form/form";
 import { StackHeader } from "@/components/ui/header";
 import { MissingRecordScreen } from "@/components/ui/missing-record-screen";
 import { navigateBack } from "@/components/ui/navigation";
-import {
-  addServiceItem,
-  removeServiceItem,
-  updateServiceItem,
-} from "@/data/actions/service-actions";
+import { removeServiceItem, saveServiceItem } from "@/data/actions/service-actions";
 import { useAdapters } from "@/hooks/use-app";
 import { useSession } from "@/hooks/use-session";
 
-import { LastServiceField, PriorHoursField } from "./prior-usage-fields";
 import { ServiceFormScreen } from "./service-form-screen";
 import { TaskFields } from "./task-fields";
 import {
@@ -30,6 +25,7 @@ import {
   readTaskForm,
   type TaskFormValues,
 } from "./task-form-values";
+import { TaskUsageFields } from "./task-usage-fields";
 import { useRouteComponent, type RouteComponent } from "./use-route-component";
 
 function TaskForm({
@@ -46,27 +42,22 @@ function TaskForm({
   );
   if (serviceItemId !== undefined && !original) return <MissingRecordScreen recordName="task" />;
 
+  const target = { records, component, original };
   const serviceItems = listActiveServiceItems(records, component.id);
   const otherTasks = serviceItems.filter(({ id }) => id !== serviceItemId).map(({ task }) => task);
   const unusedPresets = listServicePresets(component).filter(
     (preset) => !otherTasks.some((task) => isSameTask(task, preset.task)),
   );
-  // A date that comes from a log is edited in that log.
-  const isLastDoneEditable =
-    !original || original.lastDoneAt === original.serviceItem.initialDoneAt;
 
   async function saveTask(values: TaskFormValues) {
-    const input = readTaskForm(values);
-    await (original
-      ? updateServiceItem(store, original, input)
-      : addServiceItem(store, component, input));
+    await saveServiceItem(store, target, readTaskForm(values));
     navigateBack();
   }
 
   return (
     <Form
       initialValues={buildTaskFormValues(original)}
-      validationSchema={createTaskFormSchema(otherTasks, getNow)}
+      validationSchema={createTaskFormSchema(target, otherTasks, getNow)}
       onSubmit={saveTask}
     >
       <ServiceFormScreen
@@ -87,8 +78,7 @@ function TaskForm({
         }
       >
         <TaskFields presets={original ? [] : unusedPresets} />
-        {isLastDoneEditable && <LastServiceField name="lastServiceDate" />}
-        <PriorHoursField name="priorHours" />
+        <TaskUsageFields target={target} />
       </ServiceFormScreen>
     </Form>
   );

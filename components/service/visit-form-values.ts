@@ -12,7 +12,7 @@ import { array, object, string } from "yup";
 
 import { createNumberInputSchema, createTextInputSchema } from "@/components/ui/form/input-schemas";
 
-import { createServiceDateSchema } from "./prior-usage-form";
+import { createServiceDateSchema } from "./service-date-schema";
 
 const CURRENCY_ERROR = "Use a code like EUR";
 

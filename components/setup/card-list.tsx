@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Card } from "@/components/ui/card";
 import { mergeClassNames } from "@/components/ui/class-names";
+import { SyncRefreshControl } from "@/components/ui/sync-refresh-control";
 import { Text } from "@/components/ui/text";
 
 interface CardListProps<Item> {
@@ -46,6 +47,7 @@ export function CardList<Item>({
           <Text color="muted">{emptyText}</Text>
         </Card>
       }
+      refreshControl={<SyncRefreshControl />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: insets.bottom + 20 }}
     />

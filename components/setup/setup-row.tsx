@@ -1,4 +1,4 @@
-import { joinDetails, type BikeRecords } from "@detent/domain/records";
+import type { BikeRecords } from "@detent/domain/records";
 import {
   formatSetupChanges,
   formatSetupTitle,
@@ -9,6 +9,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { FeelScore } from "@/components/ride/feel-score";
+import { joinRowDetails } from "@/components/ride/join-row-details";
 import { SetupStatusBadge } from "@/components/suspension/status-badges";
 import { ListRow } from "@/components/ui/list-row";
 import { useUser } from "@/hooks/use-records";
@@ -24,7 +25,7 @@ export function SetupRow({ records, summary, now }: SetupRowProps) {
   const { setup, status, isCurrent, lastActivatedAt, rides, averageFeel } = summary;
   const title = formatSetupTitle(records, setup, unitsPressure);
   const changesText = formatSetupChanges(records, setup, unitsPressure);
-  const usageText = joinDetails([
+  const usageText = joinRowDetails([
     formatRelativeDate(lastActivatedAt, now),
     rides.length === 0 ? "No rides" : formatCount(rides.length, "ride"),
   ]);
@@ -33,9 +34,9 @@ export function SetupRow({ records, summary, now }: SetupRowProps) {
       title={title}
       subtitle={changesText && changesText !== title ? `${changesText}\n${usageText}` : usageText}
       trailing={
-        <View className="flex-row items-center gap-2">
-          {averageFeel !== null && <FeelScore feel={averageFeel} />}
+        <View className="items-end gap-0.5">
           <SetupStatusBadge status={status} isCurrent={isCurrent} />
+          {averageFeel !== null && <FeelScore feel={averageFeel} />}
         </View>
       }
       onPress={() => router.push(`/bikes/${setup.bikeId}/setups/${setup.id}`)}

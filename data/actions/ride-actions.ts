@@ -1,3 +1,4 @@
+import { addDuplicateRemovalPatches } from "@detent/domain/imports";
 import type { BikeRecords, Ride } from "@detent/domain/records";
 import {
   buildEditRidePatches,
@@ -10,8 +11,17 @@ import { buildChangedFieldPatches, buildDeletePatch } from "@detent/domain/sync"
 
 import type { RecordStore } from "../record-store";
 
-export function logRide(store: RecordStore, records: BikeRecords, ride: NewRide): Promise<void> {
-  return store.savePatches(buildLogRidePatches(records, ride, store.createPatchContext()));
+/** The ride replaces an import of the same ride, so that its hours count once, offline too. */
+export async function logRide(
+  store: RecordStore,
+  records: BikeRecords,
+  ride: NewRide,
+): Promise<{ hasReplacedImport: boolean }> {
+  const context = store.createPatchContext();
+  const ridePatches = buildLogRidePatches(records, ride, context);
+  const patches = addDuplicateRemovalPatches(store.records.getValue(), ridePatches, context);
+  await store.savePatches(patches);
+  return { hasReplacedImport: patches.some(({ type }) => type === "hiddenImport") };
 }
 
 export function editRide(

@@ -1,34 +1,22 @@
-import type { BikeRecords, Component } from "@detent/domain/records";
+import type { BikeRecords } from "@detent/domain/records";
 import {
-  buildServiceItemEditPatches,
+  buildTaskPatches,
   buildVisitPatches,
-  createServiceItem,
-  type ServiceItemInput,
-  type ServiceProgress,
+  type TaskInput,
+  type TaskTarget,
   type VisitInput,
   type VisitTarget,
 } from "@detent/domain/service";
-import { buildCreatePatch, buildDeletePatch, buildUpdatePatch } from "@detent/domain/sync";
+import { buildDeletePatch, buildUpdatePatch } from "@detent/domain/sync";
 
 import type { RecordStore } from "../record-store";
 
-export function addServiceItem(
+export function saveServiceItem(
   store: RecordStore,
-  component: Component,
-  input: ServiceItemInput,
+  target: TaskTarget,
+  input: TaskInput,
 ): Promise<void> {
-  const serviceItem = createServiceItem(component, input, store.createPatchContext());
-  return store.savePatches([buildCreatePatch("serviceItem", serviceItem)]);
-}
-
-export function updateServiceItem(
-  store: RecordStore,
-  original: ServiceProgress,
-  input: ServiceItemInput,
-): Promise<void> {
-  return store.savePatches(
-    buildServiceItemEditPatches(original, input, store.createPatchContext().now),
-  );
+  return store.savePatches(buildTaskPatches(target, input, store.createPatchContext()));
 }
 
 export function removeServiceItem(store: RecordStore, serviceItemId: string): Promise<void> {

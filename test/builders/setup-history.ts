@@ -65,7 +65,7 @@ export function replaceFork(records: BikeRecords): BikeRecords {
   };
 }
 
-/** Returns the bike's components, setups, activations and rides as a device shows them after `patches`. */
+/** Returns the bike as a device shows it after `patches`, without its tunes and sag measurements. */
 export function applyPatches(records: BikeRecords, patches: readonly Patch[]): BikeRecords {
   const user = buildUser();
   const view = new RecordView();
@@ -76,6 +76,8 @@ export function applyPatches(records: BikeRecords, patches: readonly Patch[]): B
   for (const record of records.setupActivations)
     view.setRecord("setupActivation", record.id, record);
   for (const record of records.rides) view.setRecord("ride", record.id, record);
+  for (const record of records.serviceItems) view.setRecord("serviceItem", record.id, record);
+  for (const record of records.serviceLogs) view.setRecord("serviceLog", record.id, record);
   for (const patch of patches) view.applyPatch(patch);
 
   const [patchedRecords] = view.buildSnapshot(user.id).bikes;

@@ -2,6 +2,7 @@ export * from "./components.ts";
 export * from "./costs.ts";
 export * from "./formatting.ts";
 export * from "./included-tasks.ts";
+export * from "./item-patches.ts";
 export * from "./items.ts";
 export * from "./last-done.ts";
 export * from "./overview.ts";

@@ -4,10 +4,9 @@ import {
   type Component,
   type ServiceItem,
 } from "../records/index.ts";
-import { buildChangedFieldPatches, type Patch, type PatchContext } from "../sync/index.ts";
+import type { PatchContext } from "../sync/index.ts";
 import { listServicePresets } from "./presets.ts";
 import { resolveServiceTimestamp } from "./service-date.ts";
-import { getEffectivePriorHours } from "./usage.ts";
 
 /** What the user knows of a component's use before it was tracked. */
 export interface PriorUsage {
@@ -15,8 +14,7 @@ export interface PriorUsage {
   priorHours: number;
 }
 
-export type ServiceItemInput = PriorUsage &
-  Pick<ServiceItem, "task" | "intervalHours" | "intervalDays">;
+type ServiceItemInput = PriorUsage & Pick<ServiceItem, "task" | "intervalHours" | "intervalDays">;
 
 export interface InitialServiceInput extends PriorUsage {
   /** The names of the presets that the user deselected. */
@@ -83,23 +81,4 @@ export function buildInitialServiceItems(
   return listServicePresets(component)
     .filter(({ task }) => !excludedTasks.includes(task))
     .map((preset) => createServiceItem(component, { ...preset, ...priorUsage }, context));
-}
-
-/** `original` holds the item and its lastDoneAt as they were when the form opened. */
-export function buildServiceItemEditPatches(
-  original: { serviceItem: ServiceItem; lastDoneAt: string | null },
-  { lastServiceDate, priorHours, ...fields }: ServiceItemInput,
-  now: Date,
-): Patch[] {
-  const { serviceItem, lastDoneAt } = original;
-  // The form shows two decimals, so a smaller difference is not an edit.
-  const hasNewPriorHours =
-    priorHours.toFixed(2) !== getEffectivePriorHours(serviceItem, lastDoneAt).toFixed(2);
-  return buildChangedFieldPatches("serviceItem", serviceItem, {
-    ...fields,
-    isTypical: serviceItem.isTypical && haveSameIntervals(serviceItem, fields),
-    initialDoneAt:
-      lastServiceDate && resolveServiceTimestamp(lastServiceDate, now, serviceItem.initialDoneAt),
-    ...(hasNewPriorHours ? { priorHours, priorHoursAt: now.toISOString() } : undefined),
-  });
 }

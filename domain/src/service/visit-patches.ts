@@ -1,4 +1,11 @@
-import type { BikeRecords, Component, ServiceItem } from "../records/index.ts";
+import { isSameDay } from "date-fns/isSameDay";
+
+import {
+  createMonotonicTimestamp,
+  type BikeRecords,
+  type Component,
+  type ServiceItem,
+} from "../records/index.ts";
 import {
   buildChangedFieldPatches,
   buildCreatePatch,
@@ -75,13 +82,29 @@ function resolveOtherWorkItem(
   };
 }
 
-function buildVisitDetails(
-  { date, work, by, shopName, cost, currency }: VisitInput,
+/** A visit on the day when priorHours were entered is timed after them, so that it resets them. */
+function resolveDoneAt(
+  { records, component, originalVisit }: VisitTarget,
+  date: Date,
   now: Date,
-  storedDoneAt?: string,
+): string {
+  const doneAt = resolveServiceTimestamp(date, now, originalVisit?.doneAt);
+  if (doneAt === originalVisit?.doneAt) return doneAt;
+
+  const latestPriorHoursAt = listActiveServiceItems(records, component.id)
+    .filter(({ priorHours, priorHoursAt }) => priorHours > 0 && isSameDay(priorHoursAt, date))
+    .map(({ priorHoursAt }) => priorHoursAt)
+    .sort()
+    .at(-1);
+  return createMonotonicTimestamp(new Date(doneAt), latestPriorHoursAt ?? null);
+}
+
+function buildVisitDetails(
+  { work, by, shopName, cost, currency }: VisitInput,
+  doneAt: string,
 ): VisitDetails {
   return {
-    doneAt: resolveServiceTimestamp(date, now, storedDoneAt),
+    doneAt,
     work,
     by,
     shopName: by === "shop" && shopName !== "" ? shopName : null,
@@ -97,7 +120,7 @@ export function buildVisitPatches(
   context: PatchContext,
 ): Patch[] {
   const { component, originalVisit } = target;
-  const details = buildVisitDetails(input, context.now, originalVisit?.doneAt);
+  const details = buildVisitDetails(input, resolveDoneAt(target, input.date, context.now));
   const otherWork = input.hasOtherWork ? resolveOtherWorkItem(target, context) : undefined;
   const itemIds = otherWork ? [...input.serviceItemIds, otherWork.id] : input.serviceItemIds;
   const existingLogs = originalVisit?.logs ?? [];
