@@ -11,7 +11,7 @@ import { FAKE_STRAVA_PATH, updateFakeAthleteEndpoint, type FakeAthlete } from ".
 import { CLIENT_CREDENTIALS, createOAuthRoutes } from "./oauth-routes";
 import { renderUploadPage } from "./pages";
 
-const WEBHOOK_TOKEN = "development-webhook-token";
+export const WEBHOOK_TOKEN = "development-webhook-token";
 
 interface WebhookEvent {
   object_type: "activity" | "athlete";
