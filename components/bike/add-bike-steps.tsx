@@ -1,7 +1,7 @@
 import { COMPONENT_KIND_LABELS, type SuspensionKind } from "@detent/domain/records";
 import { readNumberInput } from "@detent/domain/units";
 import { useField } from "formik";
-import { lazy, mixed, object } from "yup";
+import { object } from "yup";
 
 import { Card } from "@/components/ui/card";
 import { CheckboxRow } from "@/components/ui/checkbox-row";
@@ -59,9 +59,7 @@ function OptionalComponentCard({ kind }: { kind: OptionalKind }) {
 }
 
 function createOptionalComponentSchema(kind: OptionalKind) {
-  return lazy((_value, { parent }) =>
-    (parent as AddBikeValues).hasComponent[kind] ? componentNamesSchema : mixed(),
-  );
+  return object().when(`hasComponent.${kind}`, { is: true, then: () => componentNamesSchema });
 }
 
 function buildSuspensionSteps(kind: SuspensionKind): FormStep<AddBikeValues>[] {
