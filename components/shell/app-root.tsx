@@ -21,7 +21,8 @@ import { ThemeProvider } from "./theme-provider";
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: "always", retry: false },
+      // The app has a few fixed query keys, so their cache needs no eviction timers.
+      queries: { networkMode: "always", retry: false, gcTime: Infinity },
       mutations: { networkMode: "always", gcTime: 0 },
     },
   });
