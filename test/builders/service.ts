@@ -1,5 +1,10 @@
 import type { BikeRecords, Ride, ServiceItem } from "@detent/domain/records";
-import { SECONDS_PER_HOUR } from "@detent/domain/service";
+import {
+  listServiceProgress,
+  SECONDS_PER_HOUR,
+  type ServiceProgress,
+  type VisitInput,
+} from "@detent/domain/service";
 
 import { buildRide } from "./records";
 import { buildBikeWithBaseline } from "./suspension";
@@ -25,4 +30,29 @@ export function buildTrackedBike(
     rides: buildRidesTotaling(riddenHours),
     ...overrides,
   });
+}
+
+export function buildVisitInput(
+  serviceItems: readonly ServiceItem[],
+  date: Date,
+  overrides: Partial<VisitInput> = {},
+): VisitInput {
+  return {
+    serviceItemIds: serviceItems.map(({ id }) => id),
+    hasOtherWork: false,
+    date,
+    work: "",
+    by: "self",
+    shopName: "",
+    cost: null,
+    currency: "EUR",
+    ...overrides,
+  };
+}
+
+/** Returns the progress of the bike's most urgent service item. */
+export function getFirstProgress(records: BikeRecords, now: Date): ServiceProgress {
+  const [progress] = listServiceProgress(records, now);
+  if (!progress) throw new Error("records must have a service item on an installed component");
+  return progress;
 }
