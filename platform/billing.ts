@@ -28,8 +28,8 @@ export interface StoreBilling {
   requestPurchase(productId: string, accountId: string): Promise<StorePurchaseResult>;
   /** Returns the current and the unfinished purchases of the store account, without a prompt. */
   listPurchases(): Promise<StorePurchase[]>;
-  /** Reloads the store account's purchases. On iOS it asks the user to sign in. */
-  refreshPurchases(): Promise<void>;
+  /** Reloads the store account's purchases. Resolves to false when the user cancels the sign-in of iOS. */
+  refreshPurchases(): Promise<boolean>;
   finishPurchase(id: string): Promise<void>;
   /** Reports a renewal, a completed pending purchase or a purchase made outside the app. */
   addListener(eventName: "onPurchasesChanged", listener: () => void): { remove: () => void };

@@ -55,8 +55,8 @@ export class Billing {
   }
 
   async restore(): Promise<BillingResult> {
-    await this.adapters.storeBilling.refreshPurchases().catch(throwStoreError);
-    return this.submitPurchases(await this.listPurchases());
+    const isRefreshed = await this.adapters.storeBilling.refreshPurchases().catch(throwStoreError);
+    return isRefreshed ? this.submitPurchases(await this.listPurchases()) : "cancelled";
   }
 
   /** Submits unfinished purchases, and all purchases while the server may have missed a renewal. */

@@ -26,11 +26,13 @@ export function createFakeStoreBilling(storeName: StoreName = "appStore") {
     listProducts: () => Promise.resolve(PRODUCTS),
     requestPurchase: (productId, accountId) => {
       const expiresAt = addMonths(new Date(), productId === PLAN_PRODUCT_IDS.yearly ? 12 : 1);
-      const purchase = createPurchase(accountId, expiresAt);
+      // Like StoreKit, it returns an unfinished purchase instead of making a new one.
+      const purchase =
+        purchases.find(({ isFinished }) => !isFinished) ?? createPurchase(accountId, expiresAt);
       return Promise.resolve<StorePurchaseResult>({ status: "purchased", purchase });
     },
     listPurchases: () => Promise.resolve([...purchases]),
-    refreshPurchases: () => Promise.resolve(),
+    refreshPurchases: () => Promise.resolve(true),
     finishPurchase: (id) => {
       for (const purchase of purchases) purchase.isFinished ||= purchase.id === id;
       return Promise.resolve();

@@ -1,4 +1,4 @@
-import { ApiError, type StoreName } from "@detent/domain/api";
+import type { StoreName } from "@detent/domain/api";
 import { object, string } from "yup";
 
 import type { BillingStore } from "@/server/src/billing/store";
@@ -13,9 +13,7 @@ function createFakeBillingStore(name: StoreName): BillingStore {
   return {
     name,
     verifyReceipt: (receipt) =>
-      receiptSchema.validate(receipt, { stripUnknown: true }).catch(() => {
-        throw new ApiError("invalid_receipt", "receipt must come from the fake store");
-      }),
+      receiptSchema.validate(receipt, { stripUnknown: true }).catch(() => null),
     verifyNotification: () => Promise.resolve(null),
   };
 }

@@ -7,7 +7,7 @@ export interface ConsentForm {
   decision: "approve" | "cancel";
 }
 
-function buildFormPost(fields: string[][]): RequestInit {
+export function buildFormPost(fields: string[][]): RequestInit {
   return {
     method: "POST",
     headers: { "Content-Type": "application/x-www-form-urlencoded" },

@@ -4,6 +4,7 @@ import { INTEGRATION_IDS, type BikeRecords, type ServiceItem } from "@detent/dom
 
 import { seedBike } from "@/dev/server/seed-bike";
 import { stravaAuthorizations, stravaConnections } from "@/server/src/db/tables/strava";
+import { subscriptions } from "@/server/src/db/tables/subscriptions";
 import { tombstones } from "@/server/src/db/tables/tombstones";
 import type { AppDependencies } from "@/server/src/dependencies";
 import { consumeRateLimit } from "@/server/src/http/rate-limits";
@@ -103,6 +104,9 @@ export async function seedAllUserTables(
     await seedImportRecords(writer);
   });
   await database.insert(tombstones).values({ userId, type: "ride", id: randomUUID(), revision: 1 });
+  await database
+    .insert(subscriptions)
+    .values({ userId, store: "appStore", purchaseId: randomUUID(), checkedAt: CREATED_AT });
   await seedStravaRows(dependencies, userId);
   await consumeRateLimit(dependencies, "advicePerUser", userId);
 }

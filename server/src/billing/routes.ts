@@ -35,6 +35,8 @@ export function addBillingRoutes(router: Router, dependencies: AppDependencies):
     await consumeRateLimit(dependencies, "receiptPerUser", userId);
     const checkedAt = getNow().toISOString();
     const subscription = await verifyReceipt(body.receipt).catch(throwApiError);
+    if (!subscription)
+      throw new ApiError("invalid_receipt", "receipt names no subscription to a plan");
 
     const checkedSubscription = { ...subscription, store, checkedAt };
     const ownerId = await saveSubscription(dependencies, checkedSubscription, userId);

@@ -15,11 +15,13 @@ export interface StoreSubscription {
   acknowledgePurchase?: () => Promise<void>;
 }
 
-/** Both methods throw an ApiError for invalid input. Any other error is a failure of the store. */
+/**
+ * Both methods resolve to null when their input names no subscription to a plan, and throw an
+ * ApiError when it is forged. Any other error is a failure of the store.
+ */
 export interface BillingStore {
   name: StoreName;
-  verifyReceipt: (receipt: string) => Promise<StoreSubscription>;
-  /** Resolves to null for an authentic notification that concerns no subscription to a plan. */
+  verifyReceipt: (receipt: string) => Promise<StoreSubscription | null>;
   verifyNotification: (context: Context) => Promise<StoreSubscription | null>;
 }
 

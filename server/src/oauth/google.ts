@@ -4,6 +4,8 @@ import type { OAuthProvider, ProviderUrls } from "./provider.ts";
 
 const GMAIL_ADDRESS_PATTERN = /@(gmail|googlemail)\.com$/i;
 
+export const GOOGLE_ISSUERS = ["https://accounts.google.com", "accounts.google.com"];
+
 export const GOOGLE_URLS: ProviderUrls = {
   authorization: "https://accounts.google.com/o/oauth2/v2/auth",
   token: "https://oauth2.googleapis.com/token",
@@ -23,7 +25,7 @@ export function createGoogleProvider(
   return {
     name: "google",
     urls,
-    issuers: ["https://accounts.google.com", "accounts.google.com"],
+    issuers: GOOGLE_ISSUERS,
     clientId,
     authorizationParameters: { scope: "openid email", prompt: "select_account" },
     getClientSecret: () => Promise.resolve(clientSecret),

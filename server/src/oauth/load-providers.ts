@@ -1,8 +1,9 @@
-import { createPrivateKey, type KeyObject } from "node:crypto";
+import { createPrivateKey } from "node:crypto";
 
 import { object, string } from "yup";
 
-import { ConfigurationError, readOptionalEnvironment, type Environment } from "../environment.ts";
+import { readOptionalEnvironment, type Environment } from "../environment.ts";
+import { parsePemVariable } from "../pem.ts";
 import { APPLE_URLS, createAppleProvider } from "./apple.ts";
 import { createGoogleProvider, GOOGLE_URLS } from "./google.ts";
 import type { OAuthProvider } from "./provider.ts";
@@ -19,17 +20,6 @@ const googleEnvironmentSchema = object({
   GOOGLE_SIGN_IN_CLIENT_SECRET: string().required(),
 });
 
-/** Accepts `\n` for a line break, because many hosts allow only single-line variables. */
-function parseApplePrivateKey(pem: string): KeyObject {
-  try {
-    return createPrivateKey(pem.replaceAll("\\n", "\n"));
-  } catch {
-    throw new ConfigurationError(
-      "Invalid environment: APPLE_SIGN_IN_PRIVATE_KEY must be the PEM text of a .p8 key.",
-    );
-  }
-}
-
 function loadAppleProvider(environment: Environment): OAuthProvider | null {
   const variables = readOptionalEnvironment(appleEnvironmentSchema, environment);
   if (!variables) return null;
@@ -37,7 +27,7 @@ function loadAppleProvider(environment: Environment): OAuthProvider | null {
     clientId: variables.APPLE_SIGN_IN_CLIENT_ID,
     teamId: variables.APPLE_SIGN_IN_TEAM_ID,
     keyId: variables.APPLE_SIGN_IN_KEY_ID,
-    privateKey: parseApplePrivateKey(variables.APPLE_SIGN_IN_PRIVATE_KEY),
+    privateKey: parsePemVariable(variables, "APPLE_SIGN_IN_PRIVATE_KEY", createPrivateKey),
   };
   return createAppleProvider(credentials, APPLE_URLS);
 }

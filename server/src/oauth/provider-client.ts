@@ -1,17 +1,10 @@
 import { ApiError } from "@detent/domain/api";
-import { errors, jwtVerify } from "jose";
 import { object, string } from "yup";
 
-import type { IdTokenClaims, OAuthProvider } from "./provider.ts";
+import { verifyIdToken, type IdTokenClaims } from "./id-token.ts";
+import type { OAuthProvider } from "./provider.ts";
 
 const REQUEST_TIMEOUT_MS = 8000;
-const CLOCK_TOLERANCE_SEC = 30;
-/** jose's codes for a key set that could not be fetched. Its other errors are faults of the token. */
-const JWKS_FETCH_ERROR_CODES = [
-  errors.JOSEError.code,
-  errors.JWKSTimeout.code,
-  errors.JWKSInvalid.code,
-];
 
 const tokenResponseSchema = object({ id_token: string().required(), refresh_token: string() });
 const errorResponseSchema = object({ error: string().required() });
@@ -53,24 +46,6 @@ async function postForm(
   throw new ProviderError(response.status, error);
 }
 
-async function verifyIdToken(provider: OAuthProvider, idToken: string): Promise<IdTokenClaims> {
-  try {
-    const { payload } = await jwtVerify<IdTokenClaims>(idToken, provider.getVerificationKey, {
-      algorithms: ["RS256"],
-      issuer: provider.issuers,
-      audience: provider.clientId,
-      requiredClaims: ["sub", "exp"],
-      clockTolerance: CLOCK_TOLERANCE_SEC,
-    });
-    return payload;
-  } catch (error) {
-    const isInvalidToken =
-      error instanceof errors.JOSEError && !JWKS_FETCH_ERROR_CODES.includes(error.code);
-    if (!isInvalidToken) throw error;
-    throw new ApiError("invalid_grant", `id_token is invalid: ${error.message}`);
-  }
-}
-
 /** Throws `invalid_grant` for a rejected code or an invalid ID token. Any other error is a failure of the provider. */
 export async function exchangeProviderCode(
   provider: OAuthProvider,
@@ -82,7 +57,12 @@ export async function exchangeProviderCode(
     redirect_uri: callbackUrl,
   });
   const tokens = tokenResponseSchema.validateSync(await response.json());
-  const claims = await verifyIdToken(provider, tokens.id_token);
+  const claims = await verifyIdToken(tokens.id_token, {
+    getVerificationKey: provider.getVerificationKey,
+    issuers: provider.issuers,
+    audience: provider.clientId,
+    errorCode: "invalid_grant",
+  });
   if (claims.nonce !== nonce) {
     throw new ApiError("invalid_grant", 'id_token is invalid: unexpected "nonce" claim value');
   }

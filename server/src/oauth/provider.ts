@@ -1,16 +1,13 @@
 import { ApiError, type OAuthProviderName } from "@detent/domain/api";
-import type { JWTPayload, JWTVerifyGetKey } from "jose";
+import type { JWTVerifyGetKey } from "jose";
+
+import type { IdTokenClaims } from "./id-token.ts";
 
 export interface ProviderUrls {
   authorization: string;
   token: string;
   revocation: string;
   jwks: string;
-}
-
-export interface IdTokenClaims extends JWTPayload {
-  sub: string;
-  email?: string;
 }
 
 /** An OpenID Connect provider with this server's credentials for it. */
