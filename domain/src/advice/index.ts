@@ -1,4 +1,8 @@
 export * from "./context.ts";
 export * from "./model.ts";
 export * from "./request-advice.ts";
-export { listCandidateChanges, ruleBasedAdviceModel } from "./rules/rule-based-model.ts";
+export {
+  findSuspectedFault,
+  listCandidateChanges,
+  ruleBasedAdviceModel,
+} from "./rules/rule-based-model.ts";

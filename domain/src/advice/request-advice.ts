@@ -23,7 +23,8 @@ interface Rejection {
   blockingChanges: BlockedChange[];
 }
 
-const MAX_QUICK_REPLY_COUNT = 12;
+/** The longest list is the rules' list of symptoms. */
+const MAX_QUICK_REPLY_COUNT = 20;
 
 /** The conclusion's text when the model's is empty or its proposal was rejected twice. */
 const DEFAULT_TEXTS: Record<TuneConclusion["kind"], string> = {

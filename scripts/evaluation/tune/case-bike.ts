@@ -14,7 +14,7 @@ import { mergeSetupValues } from "@detent/domain/setup";
 import { buildActivation, buildBike, buildBikeRecords, buildSetup } from "@/test/builders/records";
 import { buildFork, buildShock } from "@/test/builders/suspension";
 
-import { CASE_ADJUSTER_NAMES, type TuneCaseInput } from "./case-schema";
+import { CASE_ADJUSTER_NAMES, listCaseEnds, type TuneCaseInput } from "./case-schema";
 
 /** These supply the adjusters of a component that the case does not identify. */
 const TYPICAL_FORK = { brand: "FOX", model: "36", year: 2023, damper: "GRIP2" };
@@ -106,9 +106,9 @@ function buildCaseComponent(
 
 /** Builds the case's bike at its baseline, with typical values for what the case leaves null. */
 export function buildCaseBike(tuneCase: TuneCaseInput, riderWeightKg: number): BikeRecords {
-  const kinds: SuspensionKind[] =
-    tuneCase.facts?.bikeType === "hardtail" ? ["fork"] : ["fork", "shock"];
-  const caseComponents = kinds.map((kind) => buildCaseComponent(tuneCase, kind));
+  const caseComponents = listCaseEnds(tuneCase.facts).map((kind) =>
+    buildCaseComponent(tuneCase, kind),
+  );
   const components = caseComponents.map(({ component }) => component);
 
   const baselines = calculateBaseline({

@@ -1,4 +1,4 @@
-import { TUNE_ENDS, type AdjusterRole } from "@detent/domain/records";
+import { TUNE_ENDS, type AdjusterRole, type SuspensionKind } from "@detent/domain/records";
 import { array, mixed, number, object, string, type InferType } from "yup";
 
 /** The name that cases use for each adjuster role. */
@@ -59,3 +59,7 @@ export type TuneCase = InferType<typeof tuneCaseSchema>;
 
 /** A case without its labels, which only the scores may read. */
 export type TuneCaseInput = Omit<TuneCase, "expectedKind" | "acceptableChanges" | "harmfulChanges">;
+
+export function listCaseEnds(facts: TuneCase["facts"]): SuspensionKind[] {
+  return facts?.bikeType === "hardtail" ? ["fork"] : ["fork", "shock"];
+}

@@ -1,6 +1,7 @@
 import type { ChangeDirection } from "../../adjusters/index.ts";
 import type { AdjusterRole } from "../../records/index.ts";
-import type { ChangeTypeId, ObservationId } from "./types.ts";
+import type { ObservationId } from "./observation-ids.ts";
+import type { ChangeTypeId } from "./types.ts";
 
 interface ChangeType {
   /** The change uses the first of these roles that the component has. */
@@ -33,7 +34,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   firmerSpring: {
     roles: SPRING_ROLES,
     direction: "increase",
-    contraindications: ["sagShallow", "refusesFirmerSpring", "kickback"],
+    contraindications: ["sagShallow", "refusesFirmerSpring", "springRaised", "kickback"],
     tradeOff: "You’ll feel a little more of the small bumps.",
   },
   softerSpring: {
@@ -62,7 +63,14 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   moreProgression: {
     roles: PROGRESSION_ROLES,
     direction: "increase",
-    contraindications: ["travelUnused", "unusedTravel", "neverBottoms", "bigHitHarshness"],
+    contraindications: [
+      "travelUnused",
+      "unusedTravel",
+      "neverBottoms",
+      "bigHitHarshness",
+      "tooProgressive",
+      "manySpacers",
+    ],
     tradeOff: "The last of the travel will be harder to reach.",
   },
   lessProgression: {
@@ -87,7 +95,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   moreHsc: {
     roles: ["hsc", "lsc"],
     direction: "increase",
-    contraindications: ["travelUnused", ...HARSHNESS],
+    contraindications: ["travelUnused", "unusedTravel", ...HARSHNESS],
     tradeOff: "Sharp hits may feel firmer.",
   },
   lessHsc: {
@@ -99,7 +107,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   moreHbo: {
     roles: ["hbo"],
     direction: "increase",
-    contraindications: ["travelUnused"],
+    contraindications: ["travelUnused", "unusedTravel"],
     tradeOff: "You’ll see full travel less often.",
   },
   lessHbo: {

@@ -2,7 +2,13 @@ import type { Advice, AdviceContext, ProposedChange } from "../model.ts";
 import { CHANGE_TYPES } from "./change-types.ts";
 import { buildDiagnosis, type Diagnosis } from "./diagnosis.ts";
 import { FAULTS } from "./faults/index.ts";
-import { collectConditions, findComponent, hasAny, hasAnyCombination } from "./observations.ts";
+import {
+  collectConditions,
+  findComponent,
+  getSelectedEnd,
+  hasAny,
+  hasAnyCombination,
+} from "./observations.ts";
 import { rankChanges, type RankedChange, type RatedTrial } from "./ranking.ts";
 import { selectChanges } from "./selection.ts";
 import type { Observation } from "./types.ts";
@@ -27,10 +33,10 @@ export function toProposedChange({ adjustment }: RankedChange): ProposedChange {
   return { componentId: component.id, adjuster: adjuster.name, to, reason };
 }
 
-function findServiceRecommendation(
+export function findServiceRecommendation(
   context: AdviceContext,
   observations: readonly Observation[],
-): Conclusion | undefined {
+): Extract<Advice, { kind: "service" }> | undefined {
   const conditions = collectConditions(observations, null);
   const fault = FAULTS.find(
     ({ id, impliedBy, unless }) =>
@@ -39,7 +45,7 @@ function findServiceRecommendation(
   );
   if (!fault) return undefined;
 
-  const end = observations.find(({ id }) => id === fault.id)?.end ?? context.end;
+  const end = observations.find(({ id }) => id === fault.id)?.end ?? getSelectedEnd(context);
   const component = end === "both" ? undefined : findComponent(context, end);
   return { kind: "service", componentId: component?.id ?? null, text: fault.recommendation };
 }

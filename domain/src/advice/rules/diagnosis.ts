@@ -9,7 +9,8 @@ import {
 } from "./observations.ts";
 import { SYMPTOMS } from "./symptoms/index.ts";
 import { INFERRED_SYMPTOMS } from "./symptoms/inferred.ts";
-import type { Observation, ObservationId, Symptom } from "./types.ts";
+import type { ObservationId } from "./observation-ids.ts";
+import type { Observation, Symptom } from "./types.ts";
 
 export interface Diagnosis {
   /** In order of priority, each with the ends that have it. */
@@ -72,7 +73,9 @@ function addInferredSymptom(conditions: Set<ObservationId>, end: SuspensionKind)
   const inferred = INFERRED_SYMPTOMS.find(
     ({ facts, id }) =>
       facts.every((fact) => conditions.has(fact)) &&
-      listPossibleSymptoms(end).some((symptom) => symptom.id === id),
+      listPossibleSymptoms(end).some(
+        (symptom) => symptom.id === id && !hasAny(conditions, symptom.contradictedBy),
+      ),
   );
   if (inferred) conditions.add(inferred.id);
 }

@@ -9,7 +9,7 @@ import { readText } from "./read-conversation.ts";
 import type { Observation, QuestionTopic } from "./types.ts";
 
 /** A longer description may hold a fault in words that the phrase table lacks. */
-const MAX_SIMPLE_SYMPTOM_WORD_COUNT = 12;
+const MAX_SIMPLE_SYMPTOM_WORD_COUNT = 5;
 
 function listQuestionTopics(
   context: AdviceContext,
@@ -53,6 +53,16 @@ function isAnswered(question: Question, observations: readonly Observation[]): b
   );
 }
 
+/** Asks about both ends at once only when the answer matters at each. */
+function selectQuestion(
+  topic: QuestionTopic,
+  questions: readonly Question[],
+): Question | undefined {
+  if (topic !== "sag") return questions[0];
+  const [first, second] = questions.filter(({ end }) => end !== null);
+  return (second && questions.find(({ end }) => end === null)) ?? first;
+}
+
 /** Returns the first unanswered question that has an answer which would change the advice. */
 export function findNextQuestion(
   context: AdviceContext,
@@ -72,11 +82,19 @@ export function findNextQuestion(
   }
 
   const unaskedQuestions = listQuestions(context).filter(
-    ({ id }) => !context.messages.some(({ questionId }) => questionId === id),
+    ({ id, topic }) =>
+      !context.messages.some(({ questionId }) => questionId === id || questionId === topic),
   );
   const topics: QuestionTopic[] =
     conclusion.kind === "service" ? ["fault"] : listQuestionTopics(context, observations);
-  return topics
-    .flatMap((topic) => unaskedQuestions.filter((question) => question.topic === topic))
-    .find((question) => !isAnswered(question, observations) && canChangeConclusion(question));
+  for (const topic of topics) {
+    const question = selectQuestion(
+      topic,
+      unaskedQuestions
+        .filter((candidate) => candidate.topic === topic && !isAnswered(candidate, observations))
+        .filter(canChangeConclusion),
+    );
+    if (question) return question;
+  }
+  return undefined;
 }

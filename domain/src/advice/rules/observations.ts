@@ -1,6 +1,7 @@
-import type { Component, SuspensionKind } from "../../records/index.ts";
+import type { Component, SuspensionKind, TuneEnd } from "../../records/index.ts";
 import type { AdviceContext } from "../model.ts";
-import type { Observation, ObservationId } from "./types.ts";
+import type { ObservationId } from "./observation-ids.ts";
+import type { Observation } from "./types.ts";
 
 export const ENDS: readonly SuspensionKind[] = ["fork", "shock"];
 
@@ -24,6 +25,12 @@ export function listSelectedEnds(context: AdviceContext): SuspensionKind[] {
   const installedEnds = listInstalledEnds(context);
   const selectedEnd = installedEnds.find((end) => end === context.end);
   return selectedEnd ? [selectedEnd] : installedEnds;
+}
+
+/** Returns "both" only when both ends are selected and installed. */
+export function getSelectedEnd(context: AdviceContext): TuneEnd {
+  const [firstEnd, secondEnd] = listSelectedEnds(context);
+  return firstEnd && !secondEnd ? firstEnd : "both";
 }
 
 /** Returns what holds at `end`, or anywhere on the bike when `end` is null. */

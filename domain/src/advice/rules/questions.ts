@@ -1,14 +1,17 @@
-import type { SuspensionKind } from "../../records/index.ts";
+import type { RidingStyle, SuspensionKind } from "../../records/index.ts";
 import { getTargetSagPercent } from "../../sag/index.ts";
 import { listSymptomLabels } from "../../symptoms/index.ts";
 import type { AdviceContext } from "../model.ts";
-import { listInstalledEnds, listSelectedEnds } from "./observations.ts";
+import { getSelectedEnd, listInstalledEnds } from "./observations.ts";
 import { compilePhrases } from "./text/phrases.ts";
-import type { ObservationId, QuestionTopic } from "./types.ts";
+import type { ObservationId } from "./observation-ids.ts";
+import type { QuestionTopic } from "./types.ts";
 
 interface Answer {
   label: string;
   observationId?: ObservationId;
+  /** The end that this answer describes, when the question is about both. */
+  end?: SuspensionKind;
   /** Typed replies that mean this answer only as a reply to this question. */
   phrases?: RegExp;
 }
@@ -25,11 +28,13 @@ export interface Question {
   figurePrefix?: string;
 }
 
+type QuestionContent = Omit<Question, "id">;
+
 function createAnswer(label: string, observationId: ObservationId, pattern: RegExp): Answer {
   return { label, observationId, phrases: compilePhrases([pattern]) };
 }
 
-const FIXED_QUESTIONS: readonly Omit<Question, "id">[] = [
+const FIXED_QUESTIONS: readonly QuestionContent[] = [
   {
     topic: "fault",
     end: null,
@@ -82,14 +87,30 @@ const FIXED_QUESTIONS: readonly Omit<Question, "id">[] = [
   },
 ];
 
-const SAG_ANSWERS = [
-  createAnswer(
-    "About right",
-    "sagCorrect",
-    /right|correct|fine|ok|good|(spot|bang) on|more or less/,
-  ),
-  createAnswer("More than that", "sagDeep", /more|over|above|too much|deep|loads/),
-  createAnswer("Less than that", "sagShallow", /less|under|below|too little|not enough|hardly any/),
+const CORRECT_SAG_ANSWER = createAnswer(
+  "About right",
+  "sagCorrect",
+  /right|correct|fine|ok|good|(spot|bang) on|more or less/,
+);
+const DEEP_SAG_ANSWER = createAnswer(
+  "More than that",
+  "sagDeep",
+  /more(?! or less)|over|above|too much|deep|loads/,
+);
+const SHALLOW_SAG_ANSWER = createAnswer(
+  "Less than that",
+  "sagShallow",
+  /(?<!more or )less|under|below|too little|not enough|hardly any/,
+);
+
+const BOTH_ENDS_SAG_ANSWERS: readonly Answer[] = [
+  { ...CORRECT_SAG_ANSWER, label: "Both about right" },
+  { label: "Fork has more", observationId: "sagDeep", end: "fork" },
+  { label: "Fork has less", observationId: "sagShallow", end: "fork" },
+  { label: "Shock has more", observationId: "sagDeep", end: "shock" },
+  { label: "Shock has less", observationId: "sagShallow", end: "shock" },
+  { ...DEEP_SAG_ANSWER, label: "Both have more" },
+  { ...SHALLOW_SAG_ANSWER, label: "Both have less" },
 ];
 
 const TRAVEL_ANSWERS = [
@@ -99,21 +120,13 @@ const TRAVEL_ANSWERS = [
   createAnswer("All of it", "travelFull", /all\b|full|everything|the lot|bottoms/),
 ];
 
-/** Lists every question that the rules can ask about this bike. */
-export function listQuestions(context: AdviceContext): Question[] {
-  const [selectedEnd = "both", secondEnd] = listSelectedEnds(context);
-  const symptomQuestion: Omit<Question, "id"> = {
-    topic: "symptom",
-    end: null,
-    text: "I don’t want to guess. Which of these is closest to what you feel?",
-    answers: listSymptomLabels(secondEnd ? "both" : selectedEnd).map((label) => ({ label })),
-  };
-  const componentQuestions = listInstalledEnds(context).flatMap((end): Omit<Question, "id">[] => [
+function listComponentQuestions(end: SuspensionKind, style: RidingStyle): QuestionContent[] {
+  return [
     {
       topic: "sag",
       end,
-      text: `How much sag does the ${end} have? For your riding it should be about ${getTargetSagPercent(end, context.style)}%.`,
-      answers: SAG_ANSWERS,
+      text: `How much sag does the ${end} have? For your riding it should be about ${getTargetSagPercent(end, style)}%.`,
+      answers: [CORRECT_SAG_ANSWER, DEEP_SAG_ANSWER, SHALLOW_SAG_ANSWER],
       figurePrefix: "sag",
     },
     {
@@ -123,8 +136,36 @@ export function listQuestions(context: AdviceContext): Question[] {
       answers: TRAVEL_ANSWERS,
       figurePrefix: "using",
     },
-  ]);
-  return [symptomQuestion, ...FIXED_QUESTIONS, ...componentQuestions].map((question) => ({
+  ];
+}
+
+function buildBothEndsSagQuestion(style: RidingStyle): QuestionContent {
+  return {
+    topic: "sag",
+    end: null,
+    text: `How much sag do you have? For your riding it should be about ${getTargetSagPercent("fork", style)}% at the fork and ${getTargetSagPercent("shock", style)}% at the shock.`,
+    answers: BOTH_ENDS_SAG_ANSWERS,
+    figurePrefix: "sag",
+  };
+}
+
+function buildSymptomQuestion(context: AdviceContext): QuestionContent {
+  return {
+    topic: "symptom",
+    end: null,
+    text: "I don’t want to guess. Which of these is closest to what you feel?",
+    answers: listSymptomLabels(getSelectedEnd(context)).map((label) => ({ label })),
+  };
+}
+
+/** Lists every question that the rules can ask about this bike. */
+export function listQuestions(context: AdviceContext): Question[] {
+  return [
+    buildSymptomQuestion(context),
+    ...FIXED_QUESTIONS,
+    ...listInstalledEnds(context).flatMap((end) => listComponentQuestions(end, context.style)),
+    buildBothEndsSagQuestion(context.style),
+  ].map((question) => ({
     ...question,
     id: question.end ? `${question.topic}:${question.end}` : question.topic,
   }));

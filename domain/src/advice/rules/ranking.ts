@@ -11,7 +11,8 @@ import { CHANGE_TYPES } from "./change-types.ts";
 import { buildDiagnosis, type Diagnosis } from "./diagnosis.ts";
 import { findComponent, hasAny, listSelectedEnds } from "./observations.ts";
 import { readText } from "./read-conversation.ts";
-import type { CandidateChange, ObservationId, Symptom } from "./types.ts";
+import type { ObservationId } from "./observation-ids.ts";
+import type { CandidateChange, Symptom } from "./types.ts";
 
 /** A candidate change as it applies to one component. */
 export interface RankedChange {

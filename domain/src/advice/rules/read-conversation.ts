@@ -6,23 +6,35 @@ import { findComponent, listSelectedEnds } from "./observations.ts";
 import { listQuestions, type Question } from "./questions.ts";
 import { readSetup } from "./read-setup.ts";
 import { SYMPTOMS } from "./symptoms/index.ts";
-import { classifyMeasurement, findMeasurements } from "./text/measurements.ts";
+import { classifyMeasurement, findMeasurements, findSpringChange } from "./text/measurements.ts";
 import { findNamedEnd } from "./text/named-end.ts";
 import { normalizeText } from "./text/normalize-text.ts";
 import { findMentions, type Mention } from "./text/phrases.ts";
-import type { Observation, ObservationId } from "./types.ts";
+import type { ObservationId } from "./observation-ids.ts";
+import type { Observation } from "./types.ts";
 
 const UNCERTAIN_REPLY = /\b(?:not (?:sure|know|checked|measured)|no (?:idea|clue)|dunno|idk)\b/;
 
-/** What a phrase tells the rules when the user denies it or only fears it. */
-const INDIRECT_FACTS: Record<"absent" | "feared", Partial<Record<ObservationId, ObservationId>>> = {
+/** What a phrase tells the rules when the user denies it, or only fears or supposes it. */
+const INDIRECT_FACTS: Record<
+  "absent" | "hypothetical",
+  Partial<Record<ObservationId, ObservationId>>
+> = {
   absent: { bottoming: "neverBottoms", smallBumps: "needsComfort" },
-  feared: { bottoming: "needsSupport", brakeDive: "needsSupport", harshness: "needsComfort" },
+  hypothetical: {
+    bottoming: "needsSupport",
+    brakeDive: "refusesSofterSpring",
+    wallow: "refusesSofterSpring",
+    harshness: "needsComfort",
+  },
 };
 
 function getObservationId(id: ObservationId, { status }: Mention): ObservationId | undefined {
   // "I'm worried it's leaking" reports a fault, but "I'm worried it will bottom" is no symptom.
-  if (status === "present" || (status === "feared" && FAULTS.some((fault) => fault.id === id)))
+  if (
+    status === "present" ||
+    (status === "hypothetical" && FAULTS.some((fault) => fault.id === id))
+  )
     return id;
   return INDIRECT_FACTS[status][id];
 }
@@ -34,21 +46,20 @@ export function readText(
   defaultEnd: SuspensionKind | null = null,
 ): Observation[] {
   const text = normalizeText(userText);
+  const findEnd = (index: number) => findNamedEnd(text, index, context.end) ?? defaultEnd;
   const observations: Observation[] = [];
   for (const { id, phrases } of [...SYMPTOMS, ...COMPONENT_FACTS, ...FAULTS]) {
     for (const mention of findMentions(text, phrases)) {
       const observationId = getObservationId(id, mention);
-      if (!observationId) continue;
-      observations.push({
-        id: observationId,
-        end: findNamedEnd(text, mention.index, context.end) ?? defaultEnd,
-      });
+      if (observationId) observations.push({ id: observationId, end: findEnd(mention.index) });
     }
   }
   for (const { id, phrases } of BIKE_FACTS) {
     if (findMentions(text, phrases).some(({ status }) => status === "present"))
       observations.push({ id, end: null });
   }
+  const springChange = findSpringChange(text);
+  if (springChange) observations.push({ id: springChange.id, end: findEnd(springChange.index) });
   return [...observations, ...readMeasurements(context, text, defaultEnd)];
 }
 
@@ -67,19 +78,29 @@ function readMeasurements(
   });
 }
 
+function readTypedAnswers(context: AdviceContext, question: Question, text: string): Observation[] {
+  if (UNCERTAIN_REPLY.test(text)) return [];
+  const observations = question.answers.flatMap(({ observationId: id, phrases }) => {
+    const mention =
+      phrases && findMentions(text, phrases).find(({ status }) => status === "present");
+    if (!id || !mention) return [];
+    return [{ id, end: question.end ?? findNamedEnd(text, mention.index, context.end) }];
+  });
+  // Of two answers about one end the first counts: "nearly all" is not "all".
+  return observations.filter(
+    ({ end }, index) => observations.findIndex((other) => other.end === end) === index,
+  );
+}
+
 function readReply(context: AdviceContext, question: Question, reply: string): Observation[] {
   const { answers, end, figurePrefix } = question;
   const quickReply = answers.find(({ label }) => label === reply);
-  if (quickReply?.observationId) return [{ id: quickReply.observationId, end }];
+  if (quickReply?.observationId)
+    return [{ id: quickReply.observationId, end: quickReply.end ?? end }];
 
   const text = normalizeText(reply);
-  const typedAnswer = answers.find(
-    ({ phrases }) =>
-      phrases && findMentions(text, phrases).some(({ status }) => status === "present"),
-  );
-  const observationId = UNCERTAIN_REPLY.test(text) ? null : typedAnswer?.observationId;
   return [
-    ...(observationId ? [{ id: observationId, end }] : []),
+    ...readTypedAnswers(context, question, text),
     ...readText(context, reply, end),
     ...(figurePrefix ? readMeasurements(context, `${figurePrefix} ${text}`, end) : []),
   ];

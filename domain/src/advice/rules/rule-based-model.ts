@@ -1,7 +1,7 @@
 import { calculateBaseline } from "../../baseline/index.ts";
 import { isSameAdjuster, type BlockedChange } from "../../setup/index.ts";
 import type { Advice, AdviceContext, AdviceModel, ProposedChange } from "../model.ts";
-import { buildConclusion, toProposedChange } from "./conclusion.ts";
+import { buildConclusion, findServiceRecommendation, toProposedChange } from "./conclusion.ts";
 import { buildDiagnosis } from "./diagnosis.ts";
 import { findNextQuestion } from "./next-question.ts";
 import { listRatedTrials, rankChanges, type RankedChange } from "./ranking.ts";
@@ -39,6 +39,11 @@ export function listCandidateChanges(context: AdviceContext): ProposedChange[] {
       (change, index, changes) =>
         changes.findIndex((other) => isSameAdjuster(other, change)) === index,
     );
+}
+
+/** Returns the service recommendation that the rules would give for the conversation so far. */
+export function findSuspectedFault(context: AdviceContext): string | undefined {
+  return findServiceRecommendation(context, readConversation(context))?.text;
 }
 
 /** Lists the blocked changes that the rules would otherwise have proposed. */

@@ -1,125 +1,6 @@
 import type { SuspensionKind } from "../../records/index.ts";
 import type { StepSizeName } from "../steps.ts";
-
-export type SymptomId =
-  | "packing"
-  | "coldWeather"
-  | "bucking"
-  | "kickback"
-  | "pogo"
-  | "noPop"
-  | "bottoming"
-  | "unusedTravel"
-  | "brakeDive"
-  | "wallow"
-  | "tooSoft"
-  | "pedalBob"
-  | "pedalStrikes"
-  | "frontWashout"
-  | "pitchedForward"
-  | "lowGrip"
-  | "bigHitHarshness"
-  | "squareEdgeKick"
-  | "smallBumpHarshness"
-  | "soreHands"
-  | "tooFirm";
-
-/** Something stated that is not a symptom by itself. */
-export type FactId =
-  | "sagDeep"
-  | "sagCorrect"
-  | "sagShallow"
-  | "travelUnused"
-  | "travelNearlyFull"
-  | "travelFull"
-  | "neverBottoms"
-  | "harshness"
-  | "givesWay"
-  | "smallBumps"
-  | "bigHits"
-  | "repeatedHits"
-  | "fastImpacts"
-  | "onlyLandings"
-  | "needsSupport"
-  | "needsComfort"
-  | "softSpringLikely"
-  | "firmSpringLikely"
-  | "refusesSofterSpring"
-  | "refusesFirmerSpring"
-  | "springReduced"
-  | "springRaised"
-  | "fewSpacers"
-  | "manySpacers"
-  | "highPreload"
-  | "reboundSlow"
-  | "reboundFast"
-  | "compressionOpen"
-  | "compressionClosed"
-  | "jumps"
-  | "braking"
-  | "cornering"
-  | "pedaling"
-  | "feelsWorse"
-  | "recentOnset"
-  | "serviceOverdue"
-  | "tiresSuspected"
-  | "tiresChecked"
-  | "settingsUnchanged"
-  | "hotWeather"
-  | "rises"
-  | "oscillates"
-  | "sinks"
-  | "jolts"
-  | "resists"
-  | "strokeEnd"
-  | "bumps"
-  | "lags"
-  | "quick"
-  | "returns"
-  | "stalls"
-  | "unpleasant"
-  | "upperBody"
-  | "effort"
-  | "travelMentioned"
-  | "remainder"
-  | "exhausted"
-  | "residue"
-  | "slidingPart"
-  | "control"
-  | "noEffect"
-  | "unloaded"
-  | "shortened"
-  | "airMentioned"
-  | "timeElapsed"
-  | "joint"
-  | "movement"
-  | "age"
-  | "gentleRiding"
-  | "excess"
-  | "ridingChanged"
-  | "holdsHeight"
-  | "faultsExcluded";
-
-export type FaultId =
-  | "stuckDown"
-  | "damage"
-  | "oilLeak"
-  | "airLoss"
-  | "looseHeadset"
-  | "creak"
-  | "play"
-  | "knock"
-  | "noise"
-  | "clunk"
-  | "noDamping"
-  | "squelch"
-  | "friction"
-  | "wornPart"
-  | "unexplainedChange"
-  | "pressureDrop"
-  | "suddenChange";
-
-export type ObservationId = SymptomId | FactId | FaultId;
+import type { FactId, FaultId, ObservationId, SymptomId } from "./observation-ids.ts";
 
 export interface Observation {
   id: ObservationId;
@@ -186,6 +67,8 @@ export interface Symptom {
   impliedBy?: readonly (readonly ObservationId[])[];
   /** Symptoms that explain this one when they are at the same end. */
   supersededBy?: readonly SymptomId[];
+  /** Facts that rule out inferring the symptom from hints. */
+  contradictedBy?: readonly FactId[];
   /** In the order of asking. A question is skipped when no answer would change the advice. */
   questions: readonly QuestionTopic[];
   /** Best first. */

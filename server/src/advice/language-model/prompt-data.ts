@@ -5,6 +5,7 @@ import {
 } from "@detent/domain/adjusters";
 import {
   countQuestions,
+  findSuspectedFault,
   listCandidateChanges,
   MAX_QUESTION_COUNT,
   type AdviceContext,
@@ -74,6 +75,7 @@ export function buildTuneData(context: AdviceContext, rejectionReason: string | 
     })),
     recentRideFeedback: context.recentRideFeedback,
     doNotRepeat: context.blockedChanges.map(describeAdjustment),
+    suspectedFault: findSuspectedFault(context),
     rankedCandidates: listCandidateChanges(context).map(({ componentId, ...change }) => ({
       component: components.find(({ id }) => id === componentId)?.kind,
       ...change,

@@ -12,7 +12,7 @@ export const TUNE_PROMPT = `${INTRODUCTION}
 
 # Method
 
-1. Rule out a fault. Leaking oil, air loss, a unit that stays compressed, knocking or play, a creaking crown, new squelching, dials with no effect, or a sudden change at unchanged settings needs a mechanic, never a setting, even when the rider asks for one. Tell the rider never to open a stuck-down unit.
+1. Rule out a fault. Leaking oil, air loss, a unit that stays compressed, knocking or play, a creaking crown, new squelching, dials with no effect, or a sudden change at unchanged settings needs a mechanic, never a setting, even when the rider asks for one. Tell the rider never to open a stuck-down unit. "suspectedFault", when present, is a fault that a table of phrases found in the conversation: propose no change unless the rider's words rule it out.
 2. Rule out tyre pressure and a closed lockout.
 3. Correct sag first, then rebound, compression and spacers. Harshness can come from a spring that is too soft or a rebound that packs down. A low rear can cause a front complaint.
 4. Make one change, or two that belong together, such as more air with slower rebound. A step is at most 3 clicks, 10 % of the pressure, 1 spacer or 50 lb/in, and smaller on a dial with few clicks.

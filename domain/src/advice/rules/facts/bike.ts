@@ -6,19 +6,21 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "jumps",
     phrases: compilePhrases([
-      /jump|lips?\b|take ?off|kicker|table|doubles|booter|step ups?\b|(?<!hangs )in the air/,
+      /jump|lips?\b|take ?off|kicker|table|doubles?\b|booter|step ups?\b|(?<!hangs )in the air/,
     ]),
   },
   {
     id: "braking",
     phrases: compilePhrases([
-      /brak(e|es|ing)\b(?! bumps)|anchors|steep(?!\w* (\w+ )?climb)|chute|roll ?(in|down)s?\b|switchback|rock roll/,
+      /brak(e|es|ing)\b(?! bumps)|steep(?!\w* (\w+ )?climb)|chute|roll ?(in|down)s?\b|switchback|hairpin|rock roll/,
+      /scrub\w* (off )?speed|slow(ing)? down (for|into)|point it down|off a step/,
     ]),
   },
   {
     id: "cornering",
     phrases: compilePhrases([
       /berm|corner|(in|into|through|flat|tight|the|mid) turns?\b|g outs?\b|compressions|(a|every|each|big) compression\b|rollers|pump ?track|pumping\b(?! (it|up))|flow trail|jump face/,
+      /body (movement|weight|input)|weight shift|(shift|mov)\w* (my weight|around on)|rider input/,
     ]),
   },
   {
@@ -26,22 +28,22 @@ export const BIKE_FACTS: readonly Fact[] = [
     phrases: compilePhrases([
       /pedalling|i pedal|pedal stroke|climb|uphill|sprint|out of the saddle|cranking|tarmac/,
       /(each|every) (stroke|turn of)|spin\w* (up|along)|seated|on the road/,
-      /(stomp|stamp|push|mash|stand)\w* (on )?the pedals|power down|accelerat/,
-      /(each|every) (pedal|rev|crank)|under (power|load)|hills?\b/,
+      /(stomp|stamp|push|mash|stand)\w* (on )?the pedals|(stomp|stamp)\w* on it|granny gear|honking|power down|accelerat/,
+      /(each|every) (pedal|rev|crank)|cadence|under (power|load)|hills?\b/,
     ]),
   },
   {
     id: "feelsWorse",
     phrases: compilePhrases([
-      /(got|gets|made it|even|now|feels|the) worse/,
+      /(got|gets|getting|ma[dk]es? it|even|now|its|feels|the) (worse|harsher)/,
       /now ~ (wrong|worse|horrible|awful|terrible|weird|rubbish)/,
     ]),
   },
   {
     id: "recentOnset",
     phrases: compilePhrases([
-      /sudden|started|lately|recently|any ?more|used to|out of nowhere|(last|past) (few|couple)/,
-      /(has|its|have) (gone|got|gotten|become|turned)|was (fine|great|perfect) (until|last|before|yesterday)/,
+      /sudden|started|lately|recently(?! (servic|rebuil|bought|got|fitted))|any ?more|(?<!(im|get|getting|not) )used to|keeps (dropping|getting)|out of nowhere|(last|past) (few|couple)/,
+      /(has|its|have) (gone|got (really|so|much|\w+er\b)|gotten|become|turned)|new this|was (fine|great|perfect) (until|last|before|yesterday)/,
     ]),
   },
   {
@@ -55,7 +57,7 @@ export const BIKE_FACTS: readonly Fact[] = [
     id: "ridingChanged",
     phrases: compilePhrases([
       /(started|been|now|im) (\w+ )?(rid|hitt|do|go|gett|jump|rac)ing|(got|gotten) (faster|quicker|braver|heavier|lighter)/,
-      /(gained|put on|lost|shed) ~ (weight|kg|lb|kilo|pounds|stone)|moved to|new (trails|bike)|bike ?park|alps/,
+      /(gained|put on|lost|shed) ~ (weight|kg|lb|kilo|pounds|stone)|moved to|new (trails|bike|fork|shock)|bike ?park|alps/,
     ]),
   },
   {
@@ -66,8 +68,8 @@ export const BIKE_FACTS: readonly Fact[] = [
     id: "serviceOverdue",
     phrases: compilePhrases([
       /(never|not) (been |had (a |it |them )?)?servic|no service|overdue|years? (since|without) ~ service/,
-      /([4-9]|1\d|four|five|six|seven|eight|ten) (yr|year)s? old (fork|shock|bike|pike|fox|rockshox)/,
-      /never (been )?(opened|rebuilt|apart|touched)|original (oil|seals)|last servic ~ (years|yrs)/,
+      /([4-9]|1\d|four|five|six|seven|eight|ten) (yr|year)s? old (?!(son|daughter|kid|boy|girl|lad|is|has|not|and)\b)/,
+      /never (been )?(opened|rebuilt|apart)|never ~ (oil|seals) (done|changed)|original (oil|seals)|last servic ~ (years|yrs)/,
       /(years|yrs|seasons|ages) ~ (no|without a) service|(\d{3}|hundreds of) (hours|hrs)|unserviced/,
     ]),
   },
@@ -77,7 +79,7 @@ export const BIKE_FACTS: readonly Fact[] = [
       /tyre (are |is |feel |feels |were |was )?(rock |too |really |very |pretty )(hard|soft|low|high)/,
       /pumped (up )?(everything|(the |my |both )?tyre)/,
       /tyre ~ (3[2-9]|[4-6]\d) psi|(3[2-9]|[4-6]\d) psi ~ tyre/,
-      /tyre ~ (squirm|fold|roll(s|ing)? (off|over))|burp|rim (strike|ding)|ding\w* (the|my) rim|sidewall/,
+      /tyre ~ (squirm|fold|roll(s|ing)? (off|over))|burp|off the rim|sidewall/,
     ]),
   },
   {

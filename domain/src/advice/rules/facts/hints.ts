@@ -7,7 +7,7 @@ export const HINT_FACTS: readonly Fact[] = [
     id: "rises",
     phrases: compilePhrases([
       /launch|spit|spat|shoot|throw|threw|fling|flung|flick|flip|fire|toss|chuck|pitch|boot|punt/,
-      /springs? (up|me|back)|pops? (up|me)|push\w* (back|me)|recoil|lurch|leap|lift|airborne/,
+      /springs? (up|me|back)|pops? (up|me)|push\w* (back|me)|recoil|unloads|lurch|leap|lift|airborne/,
       /hops?\b|hopping|jumps (up|off|about|around)|leav\w* the ground|sends? me/,
       /spring(s|ing)\b|kick|stands? ~ up|upright|pings? me|bounc/,
     ]),
@@ -15,7 +15,7 @@ export const HINT_FACTS: readonly Fact[] = [
   {
     id: "oscillates",
     phrases: compilePhrases([
-      /rock(s|ing) (with|back|as|when)|rocking|wobbl|up and down|nod|unsettl|see ?saw|porpois|puls/,
+      /rock(s|ing) (with|back|as|when)|rocking|wobbl|up and down|nod|unsettl|see ?saw|porpois|pitches|uncontroll|puls|cycling|yo ?yo/,
       /(keeps?|always|constantly) mov|moves? (a lot|loads|about|around|with|so much|too much)|active|lively|floaty|wild/,
       /in and out|back and forth|busy|restless|hyper|jiggl|wav(es|y)/,
       /(bike|it) rocks|(calm|settle) down|to settle|ride it out|hobby ?horse|seasick|undulat|mov\w* (constantly|all the time)/,
@@ -24,8 +24,8 @@ export const HINT_FACTS: readonly Fact[] = [
   {
     id: "sinks",
     phrases: compilePhrases([
-      /sink|dip|squash|squeez|crush|flatten|buri|bury|slump|droop|sags|deep|(?<!too )low\b(?! speed)|slack/,
-      /all the way (in|down)|right (in|down)\b|compress(es|ing|ed)|blows?\b|weak|vague|flopp/,
+      /(?<!only )sink|(?<!(a|the|every|each|in|of) )dip|squash|squeez|crush|flatten|buri|bury|slump|droop|sags(?! (is|right|fine|ok|spot))|deep(?! (hit|compression))|(?<!too )low\b(?! speed)|slack/,
+      /all the way (in|down)|right (in|down)\b|compress(es|ing|ed)|blows?\b(?! off)|weak|vague|flopp/,
       /tuck|duck|plung|plummet|swallow|bow(s|ing)\b|kneel|(is|its|sits|almost|nearly|practically) on the ground|by my (knees|ankles)|keeps going|nothing there|(in|to) the middle/,
       /runs? away|falls? away|dumps?\b|too low|lower\b(?! leg)|sat (down|back|in)|sits (in|back|down)|soft(er|ly)/,
     ]),
@@ -34,7 +34,7 @@ export const HINT_FACTS: readonly Fact[] = [
     id: "jolts",
     phrases: compilePhrases([
       /hammer|smack|slam|bang|whack|wallop|thump|thud|crash|punch|clatter|smash|bash|slap|pound/,
-      /a shock\b|shock ?wave|impact|sting|zing|jab|crack(s|ed)\b|thwack|donk|sledge/,
+      /a shock\b|shock ?wave|impact|sting|zing|jab|crack(s|ed)?\b|thwack|donk|sledge/,
     ]),
   },
   {
@@ -113,7 +113,7 @@ export const HINT_FACTS: readonly Fact[] = [
   {
     id: "exhausted",
     phrases: compilePhrases([
-      /it all|all (of )?(it|the|its|my)|whole|the lot|gone\b|used up|no \w+ left|runs? out/,
+      /it all|all (of )?(it|the(?! time)|its|my)|whole|the lot|gone\b|used up|no \w+ left|(?<!the )runs? out/,
       /everything|straight (to|through)|on the (stops|bumper)|maxe?[sd]|every (last )?(mm|bit)/,
     ]),
   },
@@ -121,7 +121,7 @@ export const HINT_FACTS: readonly Fact[] = [
     id: "gentleRiding",
     phrases: compilePhrases([
       /just (riding|rolling|cruising|pedalling) (along|about|around)|car ?park|parking lot|driveway|canal|tow ?path|(bike|cycle) path/,
-      /(easy|tame|gentle|blue|green|flat|smooth) (trail|run|loop|stuff|ground)|not even (jump|ride hard|try)|kerb|curb/,
+      /(easy|tame|gentle|blue|green|flat|smooth) (trail|run|loop|stuff|ground|single ?track)|not even (jump|ride hard|try)|kerb|curb/,
     ]),
   },
   {

@@ -11,14 +11,14 @@ export const SETTING_FACTS: readonly Fact[] = [
       /not (checked|pumped|had a pump|touched|set) ~ (pressure|air|months|ages|while|since)/,
       /im (about |nearly )?(1[0-6]\d (kg|kilo)|(2[3-9]|3\d)\d (lb|pound))/,
       /loaded (up|with)|\d+ (kg|lbs?) (extra|more)|extra (weight|\d+ (kg|lb))|panniers/,
-      /e ?bike|e ?mtb|trailer|towing|(1[6-9]|2\d) (stone|st)\b/,
+      /(hes|shes|owner|mate) ~ lighter|e ?bike|e ?mtb|trailer|towing|(1[6-9]|2\d) (stone|st)\b/,
     ]),
   },
   {
     id: "firmSpringLikely",
     phrases: compilePhrases([
       /(light|lighter|small|lightweight) (rider|lad|guy|girl)|featherweight|im (light|tiny)\b/,
-      /daughter|son\b|previous owner|second ?hand|(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b/,
+      /daughter|son\b|^kids?\b(?! seat)|previous owner|second ?hand|(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b/,
       /(hes|shes|owner|guy|mate) ~ heavier|borrowed|im (only )?[45]\d (kg|kilo)/,
       /(is|shes|hes|weighs?|only|at) (about |only )?([2-5]\d (kg|kilo)|([6-9]\d|1[0-2]\d) (lb|pound))/,
       /(off|from|for) (a|an|some|my) ~ (bigger|heavier|larger)|my (\d+ (year|yr) old|kids?|boy|lad|girl)\b(?! (seat|on|in|fork|shock|bike))/,
@@ -47,20 +47,22 @@ export const SETTING_FACTS: readonly Fact[] = [
   {
     id: "springReduced",
     phrases: compilePhrases([
-      /(let|took) ~ (air|psi) out(?! (of )?(the |my )?tyre)/,
-      /(dropped|dropping|lowered|lowering|reduced|less|lower) (the |\d+ )?(pressure|psi|air)/,
+      /(let|took|tak) ~ (air|psi) out(?! (of )?(the |my )?tyre)/,
+      /(dropp(ed|ing)|lower(ed|ing)?|reduc(ed|ing)|less) (the |\d+ )?(pressure|psi|air)/,
       /(tried|went|gone|dropped) ~ (softer|plusher)|the softer i (go|run|make)/,
       /(too little|not enough) (air|pressure)/,
+      /(under|below|less than) ~ (recommend|chart|sticker|table|suggest)/,
     ]),
   },
   {
     id: "springRaised",
     phrases: compilePhrases([
-      /(added|upped|raised|increased|put) ~ (air|pressure|psi)/,
+      /(added|upped|raised|increased) ~ (air|pressure|psi)|put ~ ((more|extra) (air|pressure|psi)|psi more)/,
       /(fitted|went|swapped) ~ (heavier|stiffer|firmer) (spring|coil)/,
-      /(so much|loads of|high|extra) (air|pressure)|pumped (it|the fork|the shock) up/,
+      /(so much|loads of|high|extra) (air|pressure)|pumped (it|them|both|the fork|the shock) up/,
       /over ?(did|done|inflat|pump)|too much (air|pressure)/,
       /(bumped|went|gone|pumped|took) (it )?up (to |by )?\d+/,
+      /(\d+|psi|way|well|im) (over|above|more than) ~ (recommend|chart|sticker|table|suggest)/,
     ]),
   },
   {
@@ -73,15 +75,16 @@ export const SETTING_FACTS: readonly Fact[] = [
   {
     id: "manySpacers",
     phrases: compilePhrases([
-      /(added|fitted|stuffed|put|full of|maxed) ~ spacer/,
-      /([3-7]|three|four|five|max|too many) (volume )?spacer/,
-      /(hit|like|into)\w* a (\w+ )?wall|ramps? (up )?(too|so|really)|too progressive/,
+      /(added|fitted|stuffed|stuck|chucked|threw|put|full of|maxed) ~ spacer/,
+      /([3-7]|three|four|five|third|fourth|extra|max|too many) (volume )?spacer/,
+      /(hit|like|into)\w* a (\w+ )?wall/,
+      /spacer to [3-7]\b/,
     ]),
   },
   {
     id: "highPreload",
     phrases: compilePhrases([
-      /(preload|collar) ~ (cranked|maxed|wound (right|all|fully))/,
+      /(preload|collar) ~ (cranked|maxed|all the way in|wound (right|all|fully))/,
       /(cranked|maxed|(loads|lots|tons) of) ~ (preload|collar)/,
       /([3-9]|three|four|five|six|seven|eight) (full )?turns ~ (preload|collar|spring|coil|sag)/,
       /(preload|collar) ~ ([3-9]|three|four|five|six|seven|eight) (full )?turns/,
@@ -90,15 +93,16 @@ export const SETTING_FACTS: readonly Fact[] = [
   {
     id: "reboundSlow",
     phrases: compilePhrases([
-      /rebound ~ (slow|closed|(wound|right|fully|all the way) (in|on)\b|maxed|tortoise|turtle)/,
+      /rebound ~ (slow|dial in$|closed|(wound|right|fully|all the way) (in|on)\b|maxed)|(the|full) (tortoise|turtle)/,
       /(slowed|closed|slow) (down )?(the |my )?rebound(?!.* still)/,
       /(run|set|running) ~ (everything|it|both) (really |fully )?slow|(added|more|lots of|loads of) rebound damping(?!.* still)/,
+      /too much rebound damping/,
     ]),
   },
   {
     id: "reboundFast",
     phrases: compilePhrases([
-      /rebound ~ (fast\b|open|(wound|right|fully|all the way) (out|off)|rabbit|hare|jackalope)/,
+      /rebound ~ (fast\b|open|(wound|right|fully|all the way) (out|off))|(the|full) (rabbit|hare|jackalope)/,
       /(sped|sped up|speeded|opened|backed|fast) (the |my )?rebound(?!.* still)|damping ~ (wound|backed|turned) (right )?off/,
     ]),
   },

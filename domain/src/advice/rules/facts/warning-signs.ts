@@ -7,8 +7,8 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
     id: "residue",
     phrases: compilePhrases([
       /(?<!the |like a )wet\b(?! (root|rock|day|trail|weather|ride|leaves|mud))|damp\b|moist|greas(y|e)\b/,
-      /dribbl|drip|trickl|seep|sweat|streak|smear|residue|muck|slim[ey]|slick|stain|mess\b|rings? of/,
-      /shiny|glisten|sheen|(dust|dirt) (stuck|stick\w*|cling\w*)|tide ?mark/,
+      /dribbl|drip\w*\b|trickl|seep|sweat|streak|smear|residue|muck|slim[ey]|slick|stain|mess\b|rings? of/,
+      /shiny|glisten|sheen|(dust|dirt) (stuck|stick\w*|cling\w*)|tide ?mark|marks\b/,
     ]),
   },
   {
@@ -21,11 +21,12 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
   {
     id: "control",
     phrases: compilePhrases([
-      /dial\b|lockout|lever\b|switch\b|remote|rebound|compression\b|damp(er|ing)|clicks|(un)?locked/,
+      /dial\b|lockout|lever\b|switch\b|remote|rebound|compression\b|damp(er|ing)|clicks|(un)?locked|(firm|climb|pedal) mode/,
       /no (rebound|damping)\b(?! dial)/,
       /not turn the/,
     ]),
   },
+  { id: "lockout", phrases: compilePhrases([/lockout|climb (switch|lever|mode)/]) },
   {
     id: "noEffect",
     phrases: compilePhrases([
@@ -40,7 +41,7 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
   {
     id: "airMentioned",
     phrases: compilePhrases([
-      /(?<!the )air\b|psi|pressure|(?<!arm )pump(ed)?\b(?! track)|top\w* (it |them )?(up|off)|gauge|sag\b|inflat/,
+      /(?<!the )air\b|psi|pressure|(?<!arm )pump(ed)?\b(?! track)|top\w* (it |them )?(up|off)|gauge|sag ~ (grow|increas|creep|more)|inflat/,
       /not get (the )?air/,
     ]),
   },
@@ -49,7 +50,7 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
     phrases: compilePhrases([
       /(every|each) (single |other |few |couple of )?(days?|morning|week(end)?|time i (get|go|ride|check|take))\b|every time$/,
       /next (day|morning|week|ride|time)|overnight|between rides|(before|after) (every|each) ride|daily|weekly/,
-      /(in|within|after) (a few|a couple of|an?|one|two|three|five|ten|\d+) (min|hour|day|week|ride)|(through|during) the (day|ride)/,
+      /(in|within|after|lasts|lasted) (a few|a couple of|an?|one|two|three|five|ten|\d+) (min|hour|day|week|ride|run\b|lap)|(through|during) the (day|ride)/,
       /stay in\b(?! (the|its))|creep\w* (up|down)|(needs|wants) (another|topping)|by (the time|lunch|\w+day)/,
     ]),
   },
@@ -69,7 +70,7 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
     id: "age",
     phrases: compilePhrases([
       /([2-9]|1\d|two|three|four|five|six|seven|eight|ten|few|several|couple of|many) (years|yrs|winters|seasons|summers)/,
-      /\d{4} (miles|km)|ancient|neglect|old (fork|shock)|been (sat|sitting|stored)/,
+      /\d{4} (miles|km)|ancient|neglect|(?<!my )old (fork|shock)|been (sat|sitting|stored)/,
       /(left|sat|stood|stored) ~ (a year|months|all winter)/,
     ]),
   },

@@ -10,11 +10,31 @@ const NOISE_RECOMMENDATION =
  */
 export const SUSPECTED_FAULTS: readonly Fault[] = [
   {
+    id: "staysDown",
+    phrases: compilePhrases([
+      /stay\w* (down|compressed|squashed)/,
+      /not (com|go|spring|bounc)\w* back( up| out)?( at all| ,|$)|not (return|extend)(ing)?( at all| ,|$)/,
+    ]),
+    // While riding, the same words describe packing.
+    unless: [
+      "faultsExcluded",
+      "repeatedHits",
+      "bumps",
+      "smallBumps",
+      "cornering",
+      "braking",
+      "reboundSlow",
+      "lags",
+    ],
+    recommendation:
+      "If it stays down with the rebound dial open and no weight on it, air is trapped inside or something is binding. Don’t open it: trapped air can injure you. Take it to a suspension mechanic.",
+  },
+  {
     id: "noise",
     phrases: compilePhrases([
-      /wheez|honk|squeak|squeal|whistl|hiss|groan|moan|fart|quack|chirp|screech|whin(e|ing)|burbl|fizz|gulp|crunch/,
-      /rattl(e|es|ing)\b(?! (me|my|the|through|your)\b)|tick(s|ing)?\b|tapping|clicking|popping (noise|sound)/,
-      /(a|little|small|faint|loud|slight) (tap|click)\b(?! (of|or|more|less|faster|slower|softer|firmer|in|out|off)\b)/,
+      /wheez|honk(?!ing up)|squeak|squeal|whistl|hiss|groan|moan|fart|quack|chirp|screech|whin(e|ing)|burbl|fizz|gulp|crunch/,
+      /rattl(e|es|ing)\b(?! (me|my|the|through|your)\b)|tick(s|ing)?\b|tock\b|tapping|clicking|popping (noise|sound)/,
+      /(a|little|small|faint|loud|slight|metallic) (tap|click)\b(?! (of|or|more|less|faster|slower|softer|firmer|in|out|off)\b)/,
       /(taps|clicks) (when|every|as)|(?<!that )sounds? (like|wet|dry|awful|horrible|weird|odd|rough)/,
       /(little|small|faint|slight) cl[uo]nk/,
     ]),
@@ -24,7 +44,7 @@ export const SUSPECTED_FAULTS: readonly Fault[] = [
   {
     id: "clunk",
     phrases: compilePhrases([
-      /cl[uo]nk|clack|(?<!trail )noises?\b|noisy|(mak|made|hear) ~ sound|\w+(ing|y) sound/,
+      /cl[uo]nk|clack|thunk|(?<!trail )noises?\b|noisy|(mak|made|hear) ~ sound|\w+(ing|y) sound/,
     ]),
     unless: ["faultsExcluded", "kickback", "bottoming", "travelFull", "highPreload"],
     recommendation: NOISE_RECOMMENDATION,
@@ -32,15 +52,20 @@ export const SUSPECTED_FAULTS: readonly Fault[] = [
   {
     id: "unexplainedChange",
     phrases: compilePhrases([
-      /(hours?|days?|week|rides?|laps?|miles) later|(worse|\w+er) (every|each|by the) (ride|week|day|month)/,
+      /(hours?|days?|week|rides?|laps?|miles) later|(worse|(?!after)\w+er) (every|each|by the) (ride|week|day|month)/,
       /gradually|over the (last|past) ~ (weeks|months|year|season)|(mid|halfway (a?round|through|down)( (a|the))?) (ride|run)/,
       /since (the|a|my|that|i) (\w+ )?(crash|stack|wash)|(jet|pressure) ?wash|out of (nowhere|the blue)/,
-      /sudden|one (minute|moment|second) ~ (fine|ok|good)|from one (run|ride|day) to the next/,
-      /(was|were) (fine|ok|great|perfect|good) (yesterday|last (ride|week|time)|this morning|until|till|then)/,
+      /^sudden|(has|its|it|is|then|of a|now) sudden|suddenly (went|gone|got|feels|start|lost|became|really|\w+y\b)/,
+      /some (rides|days) ~ others|randomly|one (minute|moment|second) ~ (fine|ok|good)|from one (run|ride|day) to the next/,
+      /used to be (fine|ok)|(was|were) (fine|ok|great|perfect|good) (yesterday|last (ride|week|time)|this morning|until|till|then)/,
       /(went|gone|turned) ~ (half ?way|part ?way)|softer and softer|(\w+er|worse) as (i|the) ride|(pump|top)\w* ~ again/,
+      /not (been|felt) (right|the same) since/,
     ]),
     impliedBy: [
       ["recentOnset", "settingsUnchanged"],
+      ["recentOnset", "harshness"],
+      ["recentOnset", "pogo"],
+      ["recentOnset", "kickback"],
       ["airMentioned", "timeElapsed"],
     ],
     unless: [
@@ -50,6 +75,10 @@ export const SUSPECTED_FAULTS: readonly Fault[] = [
       "tiresSuspected",
       "ridingChanged",
       "springReduced",
+      "springRaised",
+      "reboundFast",
+      "reboundSlow",
+      "compressionClosed",
       "manySpacers",
       "fewSpacers",
     ],
@@ -60,19 +89,23 @@ export const SUSPECTED_FAULTS: readonly Fault[] = [
     id: "wornPart",
     phrases: compilePhrases([
       // These parts come up only when one is suspect, or to say that it is not.
-      /(?<!(new|fresh|checked|replaced|greased|from|to|against|above) (the )?)(seals?|wipers?|bush(es|ings?)|bearings?|pivots?|headset|valve|bolts?|eyelet)\b(?! ~ (tight|new|clean|checked|done|replaced))/,
-      /(?<!(new|fresh|thinner|lighter|thicker|heavier|cold|and|changed the|film of|smear of) )(oil|fluid)\b(?! (change|weight|thick|(is|gets) thick))/,
-      /knackered|shagged|(?<!not )broken(?! in)|blown(?! (off|through))|busted|kaput|warranty|rust\b|corro|milky/,
+      /(?<!(new|fresh|checked|replaced|greased|single|high|from|to|against|above) (the )?)(seals?|wipers?|bush(es|ings?)|bearings?|pivots?|headset|valve|bolts?|eyelet)\b(?!( ,)? ~ (tight|new|clean|checked|done|replaced))/,
+      /(?<!(new|fresh|thinner|lighter|thicker|heavier|cold|and|changed the|film of|smear of) )(oil|fluid)\b(?! (change|weight|film|flow|not|thick|(is|gets) thick))/,
+      /knackered|shagged|(?<!not )broken(?! in)|blown(?! (off|through))|busted|kaput|warranty|rust|contaminat|swollen|bulg|notch\b|corro|milky/,
       /bubbl|water (in|got in)|wear(s|ing)? (off|through|away)|off cent|twisted|wonky|dry feel|feels? dry/,
       /side to side|(shudder|judder|rock)\w* ~ (brake|braking(?! bumps))|rocking (feel|sensation)/,
-      /(gett?ing|got|is|looks|feels) shorter|(mm|bit|little) (\w+ ){0,2}of (free )?(movement|slack)/,
+      /(gett?ing|got|is|looks) shorter|(mm|bit|little) (\w+ ){0,2}of (free )?(movement|slack)/,
       /puddle (on|under)|(sand|grit|gravel|dirt|water) (in|inside)\b(?! the (corner|turn))|stick(s|ing)\b(?! to)|stuck\b(?! (a|an|some|to|on|low|in a|with|two|\d+)\b)/,
       /even (with|at) ~ (any|no|minimum|min|little) (air|pressure)|needs? (a )?(service|rebuild)|faulty|defect|fail(ed|ing|ure)/,
-      /(feels?|somethings?) loose|(then|and) (clicks|taps)\b(?! of)/,
+      /(feels?|somethings?) loose|sloppy|(then|and) (clicks|taps)\b(?! of)/,
+      /(air out|less (air|pressure)|more (air|pressure)) ~ (no difference|nothing)|air out not (chang|help|do)/,
+      /(stopped|quit|no longer) (work|mov)|metal (rub|grind|scrap)/,
     ]),
     impliedBy: [
       ["residue", "slidingPart"],
       ["control", "noEffect"],
+      ["lockout", "recentOnset"],
+      ["kickback", "reboundSlow"],
       ["unloaded", "shortened"],
       ["joint", "movement"],
       ["age", "harshness"],

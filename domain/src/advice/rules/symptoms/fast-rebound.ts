@@ -1,6 +1,25 @@
 import { compilePhrases } from "../text/phrases.ts";
-import type { Symptom } from "../types.ts";
+import type { CandidateChange, Symptom } from "../types.ts";
 import { CORRECT_DEEP_SAG, CORRECT_SHALLOW_SAG } from "./shared-candidates.ts";
+
+const MATCH_LSR_TO_HSR: CandidateChange = {
+  type: "slowerLsr",
+  stepSize: "minimum",
+  reason: "The two rebound circuits overlap, so this one follows by a click.",
+};
+
+const SLOW_DEEP_RETURN: CandidateChange = {
+  type: "slowerHsr",
+  when: ["bigHits"],
+  unless: ["packing", "reboundFast"],
+  reason: "It’s coming back too fast from deep in the travel, where the spring pushes hardest.",
+  companion: MATCH_LSR_TO_HSR,
+};
+
+const SETTLE_SPRING: CandidateChange = {
+  type: "slowerLsr",
+  reason: "There’s too little rebound damping to settle the spring after a bump.",
+};
 
 export const BUCKING: Symptom = {
   id: "bucking",
@@ -38,6 +57,7 @@ export const BUCKING: Symptom = {
     {
       type: "slowerHsr",
       reason: "A lip loads the shock deep, and it’s coming back from there too fast.",
+      companion: MATCH_LSR_TO_HSR,
     },
     {
       type: "slowerLsr",
@@ -56,18 +76,19 @@ export const KICKBACK: Symptom = {
   id: "kickback",
   phrases: compilePhrases([
     /top(s|ped|ping)? out|(?<!pedal )kick(s|ed|ing)? ?back/,
-    /(punch|fir(e|ing)|snap|shoot|slam|ping|fl[iy]|jump)\w* (straight |right )?back/,
+    /(punch|fir(e|ing)|snap|shoot|slam|ping|fl[iy]|jump|springs|pops)\w* (straight |right )?back/,
     /(spring|com|bounc|return|rebound|extend) ~ (too (fast|quick|hard)|so (fast|quick|hard)|violent)/,
     /(cl[uoa]nk|knock|thunk|bang|tap) ~ (extend|extension|unweight|(lift|pull) ~ front|leaves the ground)/,
     /(fork|front|bars) ~ (buck|back (up )?at me|into my (hands|face))/,
-    /(spit|shoot|fir(e|ing)|launch|throw|spring|rocket)\w* (me |straight |right )?(back )?up\b|diving board|springboard/,
-    /(kick|launch|bounc|throw|lift|pop)\w* (me )?(right )?(off|out of) (the|my) (saddle|seat)/,
-    /(rip|tear|yank|push|blow|bounc)\w* (my )?hands off|recoil/,
-    /(shov|push|punch|throw|fir(e|ing))\w* (me|my \w+|the bars) back|back at me|(fork|shock|its) (is )?too (quick|fast)/,
+    /(spit|shoot|fir(e|ing)|launch|throw|spring|rocket)\w* (me )?(straight |right )?(back )?up\b|diving board|springboard/,
+    /(kick|launch|bounc|throw|lift|pop|ping)\w* (me )?(right )?(off|out of) (the|my) (saddle|seat)/,
+    /(rip|tear|yank|push|blow|bounc)\w* (my )?hands off|kicks my hands|recoil/,
+    /(shov|push|punch|throw|fir(e|ing))\w* (me|my \w+|the bars) back|back at (me|my)\b|(fork|shock|its) (is )?too (quick|fast)/,
     /(cl[uoa]nk|knock|thunk|bang|tap) ~ (the top\b|manual|wheelie)|(manual|wheelie) ~ (cl[uoa]nk|thunk)/,
+    /wheel (hops|jumps|bounces|lifts|leaves) (off )?the ground/,
   ]),
   supersededBy: ["bucking"],
-  questions: ["fault"],
+  questions: ["fault", "sag"],
   candidates: [
     {
       type: "lessPreload",
@@ -76,6 +97,8 @@ export const KICKBACK: Symptom = {
       reason:
         "That much preload slams it into full extension. If sag is then too deep, you need a firmer spring.",
     },
+    CORRECT_SHALLOW_SAG,
+    SLOW_DEEP_RETURN,
     { type: "slowerLsr", reason: "The spring is extending faster than the damper controls it." },
     {
       type: "slowerHsr",
@@ -91,25 +114,28 @@ export const POGO: Symptom = {
   id: "pogo",
   phrases: compilePhrases([
     /pogo|boing|trampolin|springy|space hopper|kangaroo|oscillat|yo yo/,
-    /bounc(y|ier|iness|es|ing|e)\b(?! off| (\w+ ){0,3}(pedal|sprint|climb))/,
-    /under ?damped|too (lively|poppy)|(not|never) settl\w* (down|after)|ages to settle/,
+    /(?<!have to )bounc(y|ier|iness|es|ing|e)\b(?! off| (\w+ ){0,3}(pedal|sprint|climb))/,
+    /under ?damped|too (lively|poppy|much (energy|pop))|(not|never) settl\w* (down|after)|ages to settle/,
     /rebound ~ too (fast|quick)|keeps (on )?(moving|going|bobbing) after/,
     /(?<!bunny )hop(s|ping) (about|around|over|all)|basketball|(rubber|beach) ball|jack in the box/,
     /(com\w* back|returns?|rebounds) (way |much )?(quicker|faster) than|second bounce/,
     /(not|never) settle\b(?! into)|keeps (on )?(wobbl|rock|nodd)/,
+    /overshoots|(up|down) , (up|down) , (up|down)/,
+    /(not enough|too little|needs? more) rebound damping/,
+    /(return|extend|com\w* back)\w* (up )?(really|very) (fast|quick)/,
   ]),
   impliedBy: [
     ["reboundFast", "feelsWorse"],
     ["reboundFast", "lowGrip"],
+    ["reboundFast", "frontWashout"],
   ],
-  questions: ["fault"],
+  questions: ["fault", "sag"],
   candidates: [
-    {
-      type: "slowerLsr",
-      reason: "There’s too little rebound damping to settle the spring after a bump.",
-    },
+    CORRECT_DEEP_SAG,
+    { ...CORRECT_SHALLOW_SAG, companion: { ...SETTLE_SPRING, stepSize: "minimum" } },
+    SLOW_DEEP_RETURN,
+    SETTLE_SPRING,
     { type: "slowerHsr", reason: "This calms the return after bigger hits." },
-    CORRECT_SHALLOW_SAG,
   ],
   expectedFeel: "Ride off a kerb: it should compress, come back once and settle.",
   recommendationAtLimit:

@@ -29,9 +29,10 @@ const REDUCE_DAMPING: readonly CandidateChange[] = [
 export const SMALL_BUMP_HARSHNESS: Symptom = {
   id: "smallBumpHarshness",
   phrases: compilePhrases([
-    /chatter|buzz|vibrat|jitter|judder|choppy|rattly|jiggl/,
+    /chatter|buzz|vibrat|jitter|judder|choppy|rattly|jiggl|patter|rumbl/,
     /(feel|felt|transmit)\w* (every|everything|all the)/,
     /(more|better|improve) ~ (small bump|sensitiv|supple|complian)/,
+    /small bump ~ (could be better|lacking|poor|bad|terrible|rubbish)/,
     /(not|barely|hardly) (mov|react|respond|work|do anything) ~ (small|little)|ignores ~ (small|little)/,
     /only (mov|work|react) ~ big/,
   ]),
@@ -92,7 +93,8 @@ export const TOO_FIRM: Symptom = {
     /(hardly|barely) (moves|compresses|budges)|spring ~ too (heavy|strong)/,
     /(sit|rid|feel)\w* (too |really |very )(high|tall)/,
     /(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b|set up for ~ heavier/,
-    /takes ~ (hit|whack|drop) (before|to)|(not|never) (move|compress|budge)\b(?! at all)/,
+    /takes ~ (hit|whack|drop) (before|to)|(not|never) (make it |get it to )?(move|compress|budge)\b(?! at all)/,
+    /over ?inflat|too much (air|pressure)|(hardly|barely) any (movement|give|travel)/,
   ]),
   impliedBy: [["harshness"], ["springRaised", "feelsWorse"]],
   supersededBy: [
@@ -111,10 +113,12 @@ export const TOO_FIRM: Symptom = {
     "pogo",
     "noPop",
   ],
+  contradictedBy: ["strokeEnd", "sinks"],
   questions: ["sag", "travel"],
   candidates: [
     ...HARSHNESS_CAUSES,
-    { ...SOFTEN_SPRING, unless: ["sagCorrect", "manySpacers"] },
+    // Harshness under braking can come from riding low, which a softer spring makes worse.
+    { ...SOFTEN_SPRING, unless: ["sagCorrect", "manySpacers", "braking"] },
     REDUCE_RAMP,
     ...REDUCE_DAMPING,
     SOFTEN_SPRING,

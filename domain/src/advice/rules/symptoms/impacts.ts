@@ -1,3 +1,4 @@
+import { CHANGE_TYPES } from "../change-types.ts";
 import { compilePhrases } from "../text/phrases.ts";
 import type { CandidateChange, Symptom } from "../types.ts";
 import { CORRECT_DEEP_SAG, CORRECT_SHALLOW_SAG, OPEN_CLIMB_SWITCH } from "./shared-candidates.ts";
@@ -15,17 +16,25 @@ const REDUCE_STEEP_RAMP: CandidateChange = {
   reason: "The spring ramps up so steeply that a big hit meets a wall before the travel is used.",
 };
 
+const SOFTEN_FIRM_SPRING: CandidateChange = {
+  type: "softerSpring",
+  when: ["travelUnused", "unusedTravel", "firmSpringLikely", "springRaised"],
+  unless: ["sagCorrect", "compressionClosed", ...CHANGE_TYPES.softerSpring.contraindications],
+  reason: "It sounds too firm for you all the way through, so the spring comes first.",
+};
+
 export const BIG_HIT_HARSHNESS: Symptom = {
   id: "bigHitHarshness",
   phrases: compilePhrases([
     /spik(e|es|ed|ing|y|ey)\b|chok(e|es|ing)\b|hydraulic lock|hydro ?lock|locks up (on|over|in)/,
-    /(hit|like|into)\w* a (\w+ )?(wall|block)|ramps? (up )?(too|so|really)|too progressive/,
+    /(hit|like|into)\w* a (\w+ )?(wall|block)/,
   ]),
   impliedBy: [
     ["harshness", "bigHits"],
     ["soreHands", "bigHits"],
   ],
   supersededBy: ["packing", "bottoming", "coldWeather", "squareEdgeKick", "kickback"],
+  contradictedBy: ["sinks", "givesWay"],
   questions: ["travel", "sag"],
   candidates: [
     OPEN_CLIMB_SWITCH,
@@ -45,6 +54,7 @@ export const BIG_HIT_HARSHNESS: Symptom = {
         "You’re using all the travel, so that jolt is the end of it. More damping slows the hit first.",
     },
     REDUCE_STEEP_RAMP,
+    SOFTEN_FIRM_SPRING,
     { ...OPEN_HSC, unless: ["travelFull"] },
     { type: "lessProgression", reason: "Less ramp lets a big hit use the end of the travel." },
     { type: "softerSpring", reason: "A softer spring gives a big hit more room." },
@@ -74,6 +84,7 @@ export const SQUARE_EDGE_KICK: Symptom = {
     CORRECT_DEEP_SAG,
     CORRECT_SHALLOW_SAG,
     REDUCE_STEEP_RAMP,
+    SOFTEN_FIRM_SPRING,
     OPEN_HSC,
     { type: "fasterLsr", reason: "A faster return has the travel ready for the next edge." },
     { type: "softerSpring", reason: "A softer spring lets the wheel lift over the edge." },

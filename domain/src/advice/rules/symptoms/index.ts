@@ -6,7 +6,7 @@ import { BIG_HIT_HARSHNESS, SQUARE_EDGE_KICK } from "./impacts.ts";
 import { PEDAL_BOB, PEDAL_STRIKES } from "./pedaling.ts";
 import { COLD_WEATHER, NO_POP, PACKING } from "./slow-rebound.ts";
 import { BRAKE_DIVE, TOO_SOFT, WALLOW } from "./support.ts";
-import { BOTTOMING, UNUSED_TRAVEL } from "./travel-use.ts";
+import { BOTTOMING, TOO_PROGRESSIVE, UNUSED_TRAVEL } from "./travel-use.ts";
 
 /** In order of priority: what can cause a crash comes before comfort, and specific before vague. */
 export const SYMPTOMS: readonly Symptom[] = [
@@ -17,6 +17,7 @@ export const SYMPTOMS: readonly Symptom[] = [
   KICKBACK,
   PEDAL_BOB,
   POGO,
+  TOO_PROGRESSIVE,
   BRAKE_DIVE,
   PITCHED_FORWARD,
   FRONT_WASHOUT,

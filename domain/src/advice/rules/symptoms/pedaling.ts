@@ -10,6 +10,7 @@ export const PEDAL_BOB: Symptom = {
     /(bounc|pogo) ~ climb|(pump|mov|go|nod)\w* up and down/,
     /(sap|wast|rob|suck|eat|soak|los[ei]) ~ (power|watts|effort|my energy)/,
     /(effort|energy|power|watts) ~ (goes|going|lost|wasted|disappear)/,
+    /inchworm/,
   ]),
   impliedBy: [["pedaling", "pogo"]],
   questions: ["sag"],
@@ -38,7 +39,7 @@ export const PEDAL_STRIKES: Symptom = {
   end: "shock",
   otherEndSymptom: "tooSoft",
   phrases: compilePhrases([
-    /(pedal|crank|rock) ?strik/,
+    /(pedal|crank|rock) ?strik|(not enough|no|more) (ground |pedal )clearance/,
     /(pedals|cranks?|chainring|bash ?guard|bottom bracket|bb|motor) ~ (hit|clip|catch|smack|scrap|strik|smash|drag|clout|low)/,
     /(hit|clip|catch|smack|scrap|strik|smash|bash|clout|bang|whack|tag|drag|ground)\w* (my |the |a )?(pedal|crank|chainring)/,
   ]),

@@ -7,16 +7,18 @@ export const BRAKE_DIVE: Symptom = {
   end: "fork",
   otherEndSymptom: "wallow",
   phrases: compilePhrases([
-    /(?<!nose )div(e|es|ed|ing|ey|y)\b(?! board)|dove\b|nose div ~ (brak|steep|anchors)/,
-    /(fold|collaps|disappear|vanish|sink|dip|plung|duck|drop|compress|squash|travel) ~ (brakes?\b|braking(?! bumps)|anchors)/,
-    /(brakes?|braking|anchors)\b ~ (fold|collaps|disappear|sink|dip|plung|eats|uses)/,
+    /(?<!nose )div(e|es|ed|ing|ey|y)\b(?! board)|dove\b|nose div ~ (brak|steep)/,
+    /(fold|collaps|disappear|vanish|sink|dip|plung|duck|drop|compress|squash|travel) ~ (brakes?\b|braking(?! bumps))/,
+    /(brakes?|braking)\b ~ (fold|collaps|disappear|sink|dip|plung|eats|uses)/,
     /(fork|front) ~ (fold|collaps|plung|tuck|sank|caves|buckl)/,
     /(low|deep|sink) ~ (on|in|down) (the )?steep/,
-    /jack ?knif|(head angle|geometry|geo) ~ steep(ens|er)|tucks? under/,
+    /jack ?knif|(head angle|geometry|geo) ~ (steep|vertical)|tucks? under/,
+    /(stand|ride|sit|stay) (up )?(taller|higher)/,
   ]),
   impliedBy: [
     ["braking", "givesWay"],
     ["braking", "tooSoft"],
+    ["cornering", "givesWay"],
   ],
   questions: ["sag"],
   candidates: [
@@ -56,6 +58,7 @@ export const WALLOW: Symptom = {
     /(collaps|fold|sink|squash|squish|fall|mush|gives? way) ~ (berm|corner|turn|compression|g out|pump|middle)/,
     /(nothing|hole|hollow|dead|falls?) (in|through) the mid|trap ?door|mid ?stroke ~ (soft|weak|lack|missing|non ?existent|vague)/,
     /through the mid(dle)?\b/,
+    /no middle/,
   ]),
   impliedBy: [
     ["cornering", "givesWay"],
@@ -96,13 +99,16 @@ export const WALLOW: Symptom = {
 export const TOO_SOFT: Symptom = {
   id: "tooSoft",
   phrases: compilePhrases([
-    /soft\b(?! (tyre|ground|dirt|soil|compound|(at|off) the top))|squish|squidg|mush|spong|soggy|saggy|marshmallow|under ?sprung/,
+    /soft\b(?! (tyre|ground|dirt|soil|loam|mud|sand|snow|trail|compound|(at|off) the top))|squish|squidg|mush|spong|soggy|saggy|marshmallow|under ?sprung/,
     /(feels?|seems?|way|much|got) softer|softer than|spring ~ too (light|weak)/,
-    /sink(s|ing)\b|sagging|(sit|rid)\w* (\w+ ){0,2}(low|lower|deep|deeper)\b/,
+    /(goes down|compresses|moves) (way |far )?too eas/,
+    /(?<!only )sink(s|ing)\b|(?<!only )sagging|(sit|rid)\w* (\w+ ){0,2}(low|lower|deep|deeper)\b/,
     /(firm|stiffen) (it|them|things|the \w+) up|(want|need|make) ~ (firmer|stiffer)|want it (stiff|firm|hard)/,
     /(gained|put on) ~ (weight|kg|lb|kilo|pounds|stone)|heav(y|ier) (pack|backpack)|bike ?packing|luggage/,
-    /(kids?|child|baby|shotgun) seat|low ?rider|slammed\b|noodl|pillow|blancmange|jelly/,
-    /like ~ flat (rear |back |front )?tyre/,
+    /(kids?|child|baby|shotgun) seat|low ?rider|slammed\b|noodl|pillow|bean ?bag|blancmange|jelly/,
+    /like ~ (a flat|flat (rear |back |front )?tyre|puncture)|too plush/,
+    /(feels?|gets|getting) (\w+ ){0,2}low\b(?! speed)/,
+    /under ?inflat|(not enough|too little) (air|pressure)|too much give|not (hold|take|support) my weight/,
   ]),
   impliedBy: [
     ["springReduced", "feelsWorse"],
@@ -113,8 +119,16 @@ export const TOO_SOFT: Symptom = {
   candidates: [
     CORRECT_DEEP_SAG,
     { type: "firmerSpring", reason: "The spring is what holds you up, so start there." },
-    { type: "moreLsc", reason: "This firms up the feel without changing your sag." },
-    { type: "moreProgression", reason: "This firms up the second half of the travel." },
+    {
+      type: "moreLsc",
+      unless: ["sagShallow"],
+      reason: "This firms up the feel without changing your sag.",
+    },
+    {
+      type: "moreProgression",
+      unless: ["sagShallow"],
+      reason: "This firms up the second half of the travel.",
+    },
   ],
   expectedFeel:
     "Feel for a bike that rides higher and steers more precisely. Check your sag again.",

@@ -1,6 +1,6 @@
 import type { Component, RidingStyle } from "../../../records/index.ts";
 import { calculateSagPercent, getTargetSagPercent } from "../../../sag/index.ts";
-import type { FactId } from "../types.ts";
+import type { FactId } from "../observation-ids.ts";
 import { compilePhrases, findMentions } from "./phrases.ts";
 
 /** A sag or travel figure in the user's text. */
@@ -18,14 +18,17 @@ const MIN_FULL_TRAVEL_PERCENT = 98;
 
 const FIGURE = compilePhrases([
   /\d+ (ish )?(percent|mm)\b/,
-  /(?<=\bsag (is |at |of |about |around |its ){0,3})\d+\b(?! (psi|bar|click|kg|lb))/,
+  /(?<=\bsag (is |at |of |about |around |its |over |under |only |reads |shows ){0,3})\d+\b(?! (psi|bar|click|kg|lb))/,
 ]);
 const TOPIC =
-  /\b(?:(?<sag>sag(?:s|ging)?)|us(?:e|es|ed|ing)|o ring|(?<=percent (?:\w+ ){0,2})(?:travel|stroke))\b/g;
+  /\b(?:(?<sag>sag(?:s|ging)?|sinks|settles)|us(?:e|es|ed|ing)|o ring|(?<=percent (?:\w+ ){0,2})(?:travel|stroke))\b/g;
 const TARGET_PREFIX =
   /\b(?:should|wants?|recommend\w*|target|says|supposed|meant|aim\w*|instead of|out of|was|from)(?: \w+){0,2} $/;
 const SPECIFICATION_SUFFIX = /^ (?:travel )?(?:fork|shock|stroke|bike|hardtail)\b/;
 const REMAINDER_SUFFIX = /^(?: \w+){0,3} (?:left|unused|untouched|spare)\b/;
+
+const SPRING_CHANGE =
+  /\b(?:from|was|at|had|ran) (?<from>[4-9]\d|[1-7]\d\d)\b\D{0,24}\b(?:to|now|tried) \D{0,12}(?<to>[4-9]\d|[1-7]\d\d)\b(?! (?:mm|percent|kg|kilo|lbs|fork|travel))/;
 
 /** Returns whether the topic word nearest to the figure, in its sentence, is sag or travel. */
 function findTopic(
@@ -66,6 +69,14 @@ export function findMeasurements(text: string): Measurement[] {
     const isRemainder = REMAINDER_SUFFIX.test(suffix) || /\b(?:last|final) $/.test(prefix);
     return [{ index, quantity: isRemainder ? "travelLeft" : "travelUsed", value, unit }];
   });
+}
+
+/** Reads an old and a new pressure or spring rate: "went from 180 to 220". */
+export function findSpringChange(text: string): { id: FactId; index: number } | undefined {
+  const match = SPRING_CHANGE.exec(text);
+  if (!match?.groups) return undefined;
+  const isRaised = Number(match.groups.to) > Number(match.groups.from);
+  return { id: isRaised ? "springRaised" : "springReduced", index: match.index };
 }
 
 export function getSagFact(component: Component, sagPercent: number, style: RidingStyle): FactId {

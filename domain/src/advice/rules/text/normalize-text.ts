@@ -1,3 +1,4 @@
+import { convertToStoredUnit } from "../../../units/index.ts";
 import { getCanonicalWord } from "./spelling.ts";
 
 /** Applied in order, after the words are canonical. */
@@ -10,6 +11,11 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/&/g, " and "],
   [/(\d)[.,]\d+/g, "$1"],
   [/(\d)([a-z])/g, "$1 $2"],
+  // "Less air?" proposes a change and does not report one.
+  [
+    /([.,!?] )((?:more|less|lower|faster|slower|softer|firmer) [a-z ]{0,24}\?)/g,
+    "$1should i try $2",
+  ],
   [/[.!?;]+/g, "\n"],
   [/[,:()–—]| - /g, " , "],
   [/[^a-z0-9,\n]+/g, " "],
@@ -32,10 +38,27 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     "back and forth",
   ],
   [/\bno odds\b/g, "no difference"],
+  [/\b(nowt|(sod|bugger|naff|f|fuck) all|sweet fa|zilch)\b/g, "nothing"],
   [/\bsuper (?!deluxe)/g, "really "],
-  [/\b(actually|literally|basically|honestly|kinda|sorta|(kind|sort) of|(seems?|tends?) to) /g, ""],
+  [
+    /\b(actually|literally|basically|honestly|noticeably|definitely|def|slightly|generally|kinda|sorta|(kind|sort) of|(seems?|tends?) to) /g,
+    "",
+  ],
+  [/\bnot (firm|stiff|hard|supportive) enough\b/g, "too soft"],
+  [/\bnot (soft|plush) enough\b/g, "too firm"],
+  [/\b(rebound (?:is )?)not (fast|quick) enough\b/g, "$1too slow"],
   // "I wish it wouldn't dive" says that it does.
   [/\bwish (it|the \w+) not\b/g, "$1"],
+  // "Tried less air but it dived" and "any softer and it dives" describe another setting.
+  [
+    /\b(?:tried|any) ((?:\w+ ){0,3}(?:air|pressure|psi|softer|firmer))(?: ,)? (?:and|but) (?:then )?(it|its)(?: just)?\b/g,
+    "if i go $1 $2",
+  ],
+  // "The dive has gone" denies the symptom.
+  [
+    /\b((?:div|bottom|bob|buck|harsh|chatter|wallow|bounc|pack)\w*) (?:is |has )?(?:gone|stopped)\b/g,
+    "no $1",
+  ],
   // "no oil, leaks or noises" is one negated list.
   [/\b(no \w+) , (?=\w+ or )/g, "$1 or "],
   // "20 percent front 30 percent rear" is two clauses.
@@ -44,6 +67,16 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     "$1 , ",
   ],
 ];
+
+/** Converts bar to psi and cm to mm, which are the units of the phrase tables. */
+function convertUnits(text: string): string {
+  return text.replace(/\b(\d+(?:[.,]\d+)?) ?(bar|cm)\b/g, (_match, digits: string, unit) => {
+    const value = Number(digits.replace(",", "."));
+    return unit === "bar"
+      ? `${Math.round(convertToStoredUnit(value, "bar"))} psi`
+      : `${Math.round(value * 10)} mm`;
+  });
+}
 
 /**
  * Returns lowercase words separated by single spaces, with one sentence a line and "," as a word.
@@ -58,6 +91,6 @@ export function normalizeText(text: string): string {
     .replace(/[a-z]+/g, getCanonicalWord);
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    canonicalText,
+    convertUnits(canonicalText),
   ).trim();
 }

@@ -1,4 +1,5 @@
-const NEGATOR = "(?:not|never|no|nor|neither|hardly|barely|rarely|zero|nothing|stopped)";
+const NEGATOR =
+  "(?:not|never|no|nor|neither|hardly|barely|rarely|zero|nothing|stopped|cured|fixed|solved)";
 const WORD_GAP = String.raw`\w*(?: (?!(?:not|never|no|but)\b)\w+){0,4}? `;
 const PRAISE =
   "(?:fine|ok|okay|good|great|perfect|lovely|amazing|brilliant|mint|ace|plush|supple|smooth|nice|nicely|sorted|unreal|superb|excellent|awesome|dialled|dialed|spot on|happy|loves? it|no problem|not (?:an|a|the) (?:issue|problem))";
@@ -6,21 +7,28 @@ const PRAISE =
 const CLAUSE_BOUNDARY = /\n|,|\b(?:but|and|so|because|then|now|yet|though|just|only|when|until)\b/;
 /** A negator reaches three words ahead, but not past a preposition: "no grip on small bumps". */
 const NEGATION = new RegExp(
-  String.raw`\b(?:${NEGATOR}|rather than|instead of)(?: (?!(?:on|over|in|under|through|after|off)\b)\w+){0,3}(?: or(?: \w+)?)* $`,
+  String.raw`\b(?:${NEGATOR}|rather than|instead of|far from)(?: (?!(?:on|over|in|under|through|after|off)\b)\w+){0,3}(?: or(?: \w+)?){0,3} $`,
 );
 /** Negators that leave the statement true: "won't stop bottoming". */
 const FALSE_NEGATION =
-  /\b(?:not (?:\w+ ){0,3}(?:stop|fix|cure|rid|why|without)|not like|no (?:matter|idea)|(?:not|never) used? to|nothing (?:stops|fixes|helps))\b/;
+  /\b(?:not (?:\w+ ){0,3}(?:stop|fix|cure|rid|why|without)|not like|no (?:matter|idea)|(?:not|never) used? to|nothing (?:stops|fixes|helps))\b|\bstill $/;
 const FEAR =
   /\b(?:not (?:want|wanna|fancy)|rather not|scared|afraid|worried|avoid|risk|in case|hate (?!how|that|the|it))|\bwithout(?: \w+){0,3} $/;
 /** "Added air to stop it bottoming" reports a solved problem, but "how to stop it bottoming" does not. */
 const PURPOSE =
-  /(?<!\b(?:how|want|need|try|trying|like|way|do|change|adjust|tips) )\bto (?:stop|prevent|fix|cure)(?: \w+){0,3} $/;
+  /(?<!\b(?:how|want|need|try|trying|like|way|do|change|adjust|tips) )\bto (?:stop|prevent|fix|cure|keep \w+ (?:off|from))(?: \w+){0,3} $/;
+/** A change that the user only considers, or what such a change would cause. */
+const SUPPOSITION =
+  /\b(?:(?:should|shall) i (?!be )|do i need|thinking (?:of|about)|if i (?:\w+ ){0,4}(?:soft|firm|air|pressure|psi|pump it))/;
+/** In "it was harsh, now it dives", the first symptom belongs to an earlier setting or bike. */
+const PAST_PREFIX =
+  /\b(?:was|were|used to|(?:old|last|previous) (?:fork|shock|bike|one))(?: \w+){0,2} $/;
+const PRESENT_SUFFIX = /^(?![^]*\b(?:still|too$|as well|worse)\b)[^]*\b(?:now|this one)\b/;
 const PRAISE_BEFORE = new RegExp(
   String.raw`\b(?:${PRAISE}(?: enough)? (?:on|over|in|at|through|with|for)(?: \w+){0,2}|(?:soaks|eats|tracks|handles)(?: up)?(?: the)?|used to(?: be)?) $`,
 );
 const PREFERENCE =
-  /\b(?:i like|want|prefer|run|keep) (?:it|them|things|(?:the|my) \w+)(?: (?:really|quite|fairly|a bit))? $/;
+  /\b(?:i like|want|prefer|run|keep) (?:it|them|things|a|(?:the|my) \w+)(?: (?:really|quite|fairly|a bit))? $/;
 const PRAISE_AFTER = new RegExp(
   String.raw`^\w* (?:(?:end|out|stuff|bumps|hits|is|are|was|its|feels?|seems?|all|really|pretty|totally) ){0,3}${PRAISE}\b`,
 );
@@ -28,8 +36,11 @@ const PRAISE_AFTER = new RegExp(
 export interface Mention {
   index: number;
   text: string;
-  /** "absent" covers negation ("never bottoms"), praise ("fine on chatter") and taste ("I like it firm"). */
-  status: "present" | "absent" | "feared";
+  /**
+   * "absent" covers negation ("never bottoms"), praise ("fine on chatter") and taste ("I like it
+   * firm"). "hypothetical" covers what the user fears, and what happens at another setting.
+   */
+  status: "present" | "absent" | "hypothetical";
 }
 
 /**
@@ -54,7 +65,10 @@ export function isPraised(text: string, startIndex: number, endIndex: number): b
 function getMentionStatus(text: string, startIndex: number, endIndex: number): Mention["status"] {
   const clausePrefix = getClausePrefix(text, startIndex);
   if (FALSE_NEGATION.test(clausePrefix)) return "present";
-  if (FEAR.test(clausePrefix) || PURPOSE.test(clausePrefix)) return "feared";
+  if ([FEAR, PURPOSE, SUPPOSITION].some((pattern) => pattern.test(clausePrefix)))
+    return "hypothetical";
+  if (PAST_PREFIX.test(clausePrefix) && PRESENT_SUFFIX.test(text.slice(endIndex)))
+    return "hypothetical";
   // Negated praise is a complaint: "not great on small bumps".
   const isNegated = NEGATION.test(clausePrefix);
   if (isNegated && PRAISE_BEFORE.test(clausePrefix)) return "present";

@@ -2,7 +2,8 @@
 const WORD_VARIANTS: Record<string, string> = {
   not: "dont doesnt dosent dosnt didnt isnt arent wasnt werent wont cant cannot couldnt wouldnt aint hasnt havent",
   and: "n",
-  really: "realy rly stupidly insanely horribly extremely ridiculously crazy proper mega quite",
+  really:
+    "realy rly stupidly insanely horribly extremely ridiculously crazy proper mega quite incredibly seriously massively",
   fork: "forks frok",
   shock: "shocks shok shox",
   front: "fronts frnt",
@@ -28,7 +29,7 @@ const WORD_VARIANTS: Record<string, string> = {
   diving: "diveing",
   wallows: "wollows",
   braking: "breaking brakeing",
-  brakes: "breaks",
+  brakes: "breaks anchors stoppers",
   pedal: "peddle",
   pedals: "peddles",
   pedalling: "peddling",
@@ -45,7 +46,7 @@ const WORD_VARIANTS: Record<string, string> = {
 const KEYWORDS = `
   shock front travel rebound compression pressure damping stanchion preload lockout headset bushing
   harsh harshness stiff chatter chattery bumps small little bottom bottoms bottoming bottomed
-  bouncy bouncing diving braking wallows wallowy wallowing bucks bucking bobbing packs pedalling
+  bouncy bouncing dives diving braking wallows wallowy wallowing bucks bucking bobbing packs pedalling
   strikes washes spikes sluggish traction disappears landing landings jumps corners
   leaking leaks creaking creaks knocking knocks clunking squelch squelching losing
 `;
