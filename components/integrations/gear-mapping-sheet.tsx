@@ -20,7 +20,7 @@ export function GearMappingSheet({ mapping, onClose }: GearMappingSheetProps) {
   return (
     <Sheet
       title={mapping.name}
-      description="Earlier rides on this Strava bike follow your choice too, except those you moved yourself."
+      description="Earlier rides on this Strava bike follow your choice too, except those you moved yourself. Rides with a rating or notes are never removed."
       onClose={onClose}
     >
       <Form

@@ -1,9 +1,7 @@
 import Heart from "lucide-react-native/icons/heart";
-import { View } from "react-native";
 
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
-import { Card, CardHeader } from "@/components/ui/card";
+import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { startHealthImport, stopHealthImport } from "@/data/actions/import-actions";
@@ -12,11 +10,15 @@ import { useAdapters } from "@/hooks/use-app";
 import { useSession } from "@/hooks/use-session";
 
 import { getImportErrorMessage } from "./import-messages";
-import { ImportStats, SyncButton, type ProviderCardProps } from "./provider-card";
+import {
+  ImportStats,
+  ProviderButtons,
+  ProviderHeader,
+  type ProviderCardProps,
+} from "./provider-card";
 import { openImportPaywall } from "./subscription-notice";
 import { useImportAction } from "./use-import-action";
 
-/** iOS does not reveal whether reading is allowed, so the card says "Import on" and never "Connected". */
 export function HealthCard({ integration, isSubscriber }: ProviderCardProps) {
   const session = useSession();
   const adapters = useAdapters();
@@ -29,10 +31,7 @@ export function HealthCard({ integration, isSubscriber }: ProviderCardProps) {
 
   return (
     <Card>
-      <CardHeader title="Apple Health">
-        {connected &&
-          (isSubscriber ? <Badge label="Import on" tone="success" /> : <Badge label="Paused" />)}
-      </CardHeader>
+      <ProviderHeader integration={integration} isSubscriber={isSubscriber} />
       {connected ? (
         <ImportStats integration={integration} />
       ) : (
@@ -54,21 +53,11 @@ export function HealthCard({ integration, isSubscriber }: ProviderCardProps) {
         </Notice>
       ) : null}
       {connected ? (
-        <View className="flex-row flex-wrap gap-2">
-          <SyncButton
-            providerName="Apple Health"
-            isLoading={importAction.isPending}
-            onPress={startImport}
-          />
-          <Button
-            label="Disconnect"
-            accessibilityLabel="Disconnect Apple Health"
-            variant="outline"
-            size="compact"
-            className="grow"
-            onPress={stopAction.mutate}
-          />
-        </View>
+        <ProviderButtons
+          integration={integration}
+          sync={{ isLoading: importAction.isPending, onPress: startImport }}
+          disconnect={{ onPress: stopAction.mutate }}
+        />
       ) : (
         <Button
           label="Connect Apple Health"

@@ -1,8 +1,14 @@
 import type { ImportErrorCode, ImportResult } from "@detent/domain/api";
-import type { StravaRemovalPreview } from "@detent/domain/imports";
+import type { ImportSource, StravaRemovalPreview } from "@detent/domain/imports";
+import type { Integration } from "@detent/domain/records";
 import { formatCount } from "@detent/domain/units";
 
 import type { Toast } from "@/hooks/use-toast";
+
+export const PROVIDER_NAMES: Record<ImportSource, string> = {
+  strava: "Strava",
+  health: "Apple Health",
+};
 
 const HEALTH_ACCESS_STEPS =
   "To allow access, open Settings, go to Privacy & Security › Health › Detent, and turn on Workouts.";
@@ -36,6 +42,20 @@ const IMPORT_ERROR_MESSAGES: Partial<Record<string, ImportErrorMessage>> = {
 /** A newer server can send a code that this version lacks. */
 export function getImportErrorMessage(errorCode: string): ImportErrorMessage {
   return IMPORT_ERROR_MESSAGES[errorCode] ?? { title: "The last sync failed", text: "Try again." };
+}
+
+export function summarizeIntegrations(
+  integrations: readonly Integration[],
+  isSubscriber: boolean,
+): string {
+  const connectedNames = integrations
+    .filter(({ connected }) => connected)
+    .map(({ provider }) => PROVIDER_NAMES[provider]);
+  if (connectedNames.length > 0 && !isSubscriber) return "Imports are paused";
+  const [errorCode] = integrations.flatMap(({ lastErrorCode }) => lastErrorCode ?? []);
+  if (errorCode !== undefined) return getImportErrorMessage(errorCode).title;
+  if (connectedNames.length === 0) return "Bring in your rides automatically";
+  return `Importing from ${connectedNames.sort().join(" and ")}`;
 }
 
 export function buildImportToast({ importedCount, errorCode }: ImportResult): Toast {

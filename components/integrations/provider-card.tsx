@@ -1,18 +1,38 @@
-import { listRidesFromSource } from "@detent/domain/imports";
+import { listRidesFromSource, type ImportSource } from "@detent/domain/imports";
 import type { Integration } from "@detent/domain/records";
 import { formatRelativeDate, formatTime } from "@detent/domain/units";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/button";
-import { Panel } from "@/components/ui/card";
+import { Badge } from "@/components/ui/badge";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { CardHeader, Panel } from "@/components/ui/card";
 import { Metric } from "@/components/ui/metric";
 import { useNow } from "@/hooks/use-now";
 import { useAccountRecords } from "@/hooks/use-records";
 
+import { PROVIDER_NAMES } from "./import-messages";
+
 export interface ProviderCardProps {
   integration: Integration;
   isSubscriber: boolean;
+}
+
+/** iOS does not reveal whether reading is allowed, so Apple Health is never shown as "Connected". */
+const ACTIVE_LABELS: Record<ImportSource, string> = { strava: "Connected", health: "Import on" };
+
+export function ProviderHeader({ integration, isSubscriber }: ProviderCardProps) {
+  const { provider, connected, lastErrorCode } = integration;
+  return (
+    <CardHeader title={PROVIDER_NAMES[provider]}>
+      {connected && (
+        <Badge
+          label={isSubscriber ? ACTIVE_LABELS[provider] : "Paused"}
+          tone={isSubscriber && lastErrorCode === null ? "success" : "neutral"}
+        />
+      )}
+    </CardHeader>
+  );
 }
 
 /** The number of rides from a provider, and its last successful import. */
@@ -45,23 +65,45 @@ export function ImportStats({
   );
 }
 
-interface SyncButtonProps {
-  providerName: string;
-  isLoading: boolean;
+type ActionProps = Pick<ButtonProps, "isLoading" | "onPress">;
+
+interface ProviderButtonsProps {
+  integration: Integration;
   isDisabled?: boolean;
-  onPress: () => void;
+  sync: ActionProps;
+  disconnect: ActionProps;
 }
 
-export function SyncButton({ providerName, ...buttonProps }: SyncButtonProps) {
+export function ProviderButtons({
+  integration,
+  isDisabled,
+  sync,
+  disconnect,
+}: ProviderButtonsProps) {
+  const providerName = PROVIDER_NAMES[integration.provider];
   return (
-    <Button
-      label="Sync now"
-      accessibilityLabel={`Sync now with ${providerName}`}
-      icon={RefreshCw}
-      variant="secondary"
-      size="compact"
-      className="grow"
-      {...buttonProps}
-    />
+    <View className="flex-row flex-wrap gap-2">
+      {integration.connected && (
+        <Button
+          label="Sync now"
+          accessibilityLabel={`Sync now with ${providerName}`}
+          icon={RefreshCw}
+          variant="secondary"
+          size="compact"
+          className="grow"
+          isDisabled={isDisabled}
+          {...sync}
+        />
+      )}
+      <Button
+        label="Disconnect"
+        accessibilityLabel={`Disconnect ${providerName}`}
+        variant="outline"
+        size="compact"
+        className="grow"
+        isDisabled={isDisabled}
+        {...disconnect}
+      />
+    </View>
   );
 }

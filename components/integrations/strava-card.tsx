@@ -1,15 +1,16 @@
 import { FIRST_IMPORT_DAYS } from "@detent/domain/imports";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
-import { View } from "react-native";
 
-import { Badge } from "@/components/ui/badge";
-import { Button } from "@/components/ui/button";
-import { Card, CardHeader } from "@/components/ui/card";
+import { Card } from "@/components/ui/card";
 import { ConnectionNotice } from "@/components/ui/connection-notice";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { connectStrava, importStravaRides } from "@/data/actions/import-actions";
+import {
+  connectStrava,
+  importStravaRides,
+  loadStravaRemovalPreview,
+} from "@/data/actions/import-actions";
+import { useAction } from "@/hooks/use-action";
 import { useAdapters } from "@/hooks/use-app";
 import { useSession } from "@/hooks/use-session";
 import { useIsConnected } from "@/hooks/use-sync";
@@ -17,7 +18,12 @@ import { useIsConnected } from "@/hooks/use-sync";
 import { DisconnectStravaSheet } from "./disconnect-strava-sheet";
 import { GearMappingList } from "./gear-mapping-list";
 import { getImportErrorMessage } from "./import-messages";
-import { ImportStats, SyncButton, type ProviderCardProps } from "./provider-card";
+import {
+  ImportStats,
+  ProviderButtons,
+  ProviderHeader,
+  type ProviderCardProps,
+} from "./provider-card";
 import { StravaConnectButton } from "./strava-connect-button";
 import { openImportPaywall } from "./subscription-notice";
 import { useImportAction } from "./use-import-action";
@@ -26,7 +32,7 @@ export function StravaCard({ integration, isSubscriber }: ProviderCardProps) {
   const session = useSession();
   const { authBrowser } = useAdapters();
   const isOffline = !useIsConnected();
-  const [isDisconnectOpen, setIsDisconnectOpen] = useState(false);
+  const previewAction = useAction(() => loadStravaRemovalPreview(session));
   const importAction = useImportAction(() => importStravaRides(session));
   const connectAction = useMutation({
     mutationFn: () => connectStrava(session, authBrowser),
@@ -40,10 +46,7 @@ export function StravaCard({ integration, isSubscriber }: ProviderCardProps) {
 
   return (
     <Card>
-      <CardHeader title="Strava">
-        {connected &&
-          (isSubscriber ? <Badge label="Connected" tone="success" /> : <Badge label="Paused" />)}
-      </CardHeader>
+      <ProviderHeader integration={integration} isSubscriber={isSubscriber} />
       {hasStravaData ? (
         <ImportStats integration={integration} />
       ) : (
@@ -68,29 +71,21 @@ export function StravaCard({ integration, isSubscriber }: ProviderCardProps) {
         />
       )}
       {hasStravaData && (
-        <View className="flex-row flex-wrap gap-2">
-          {connected && (
-            <SyncButton
-              providerName="Strava"
-              isLoading={importAction.isPending}
-              isDisabled={isOffline}
-              onPress={isSubscriber ? importAction.mutate : openImportPaywall}
-            />
-          )}
-          <Button
-            label="Disconnect"
-            accessibilityLabel="Disconnect Strava"
-            variant="outline"
-            size="compact"
-            className="grow"
-            isDisabled={isOffline}
-            onPress={() => setIsDisconnectOpen(true)}
-          />
-        </View>
+        <ProviderButtons
+          integration={integration}
+          isDisabled={isOffline}
+          sync={{
+            isLoading: importAction.isPending,
+            onPress: isSubscriber ? importAction.mutate : openImportPaywall,
+          }}
+          disconnect={{ isLoading: previewAction.isPending, onPress: previewAction.mutate }}
+        />
       )}
       {gearMappings.length > 0 && <GearMappingList mappings={gearMappings} />}
       <Text variant="caption">Powered by Strava</Text>
-      {isDisconnectOpen && <DisconnectStravaSheet onClose={() => setIsDisconnectOpen(false)} />}
+      {previewAction.data && (
+        <DisconnectStravaSheet preview={previewAction.data} onClose={previewAction.reset} />
+      )}
     </Card>
   );
 }

@@ -9,7 +9,11 @@ import {
   type GearTarget,
   type ImportResult,
 } from "@detent/domain/api";
-import { buildDisconnectedIntegration } from "@detent/domain/imports";
+import {
+  buildDisconnectedIntegration,
+  previewStravaRemoval,
+  type StravaRemovalPreview,
+} from "@detent/domain/imports";
 import { INTEGRATION_IDS } from "@detent/domain/records";
 import { buildCreatePatch, buildUpdatePatch } from "@detent/domain/sync";
 
@@ -53,6 +57,15 @@ export async function mapStravaGear(
   await runBetweenSyncs(session, () =>
     session.api.callEndpoint(mapStravaGearEndpoint, target, gearId),
   );
+}
+
+/** Syncs first, so that the preview includes the rides that the server imported by itself. */
+export async function loadStravaRemovalPreview({
+  store,
+  syncRecords,
+}: Session): Promise<StravaRemovalPreview> {
+  await syncRecords();
+  return previewStravaRemoval(store.records.getValue(), store.createPatchContext());
 }
 
 export async function disconnectStrava(

@@ -8,6 +8,7 @@ import { updateFakeAthleteEndpoint, type FakeAthlete } from "@/dev/server/fake-s
 import type { ApiTransport } from "@/platform/api-transport";
 
 import { followRedirects } from "./auth-browser";
+import { buildFormPost } from "./oauth-consent";
 
 /** Builds a one-hour mountain bike ride that started `daysAgo` days ago. */
 export function buildRecentActivity(daysAgo: number, overrides: Partial<FakeActivity> = {}) {
@@ -32,11 +33,12 @@ export class TestAthlete {
 
   /** Submits the consent page at `url`. Returns the URL that leads back to the app. */
   submitConsent(url: string, formOverrides: Record<string, string> = {}): Promise<string> {
-    const form = { decision: "approve", activityScope: "activity:read_all", ...formOverrides };
-    return followRedirects(this.transport.fetch, url, {
-      method: "POST",
-      headers: { "Content-Type": "application/x-www-form-urlencoded" },
-      body: new URLSearchParams({ athleteId: String(this.id), ...form }).toString(),
-    });
+    const form = {
+      athleteId: String(this.id),
+      decision: "approve",
+      activityScope: "activity:read_all",
+      ...formOverrides,
+    };
+    return followRedirects(this.transport.fetch, url, buildFormPost(Object.entries(form)));
   }
 }

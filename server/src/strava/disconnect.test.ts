@@ -1,10 +1,14 @@
 import { deleteAccountEndpoint } from "@detent/domain/api";
-import { calculateCarriedHours, previewStravaRemoval } from "@detent/domain/imports";
+import { calculateCarriedHours } from "@detent/domain/imports";
 import { listServiceProgress } from "@detent/domain/service";
 import { buildUpdatePatch } from "@detent/domain/sync";
 import { afterAll, afterEach, beforeAll, expect, it } from "vitest";
 
-import { disconnectStrava, importStravaRides } from "@/data/actions/import-actions";
+import {
+  disconnectStrava,
+  importStravaRides,
+  loadStravaRemovalPreview,
+} from "@/data/actions/import-actions";
 import type { Session } from "@/data/session";
 import { buildServiceItem } from "@/test/builders/records";
 import { buildTrackedBike } from "@/test/builders/service";
@@ -45,8 +49,7 @@ async function createUserWithRides() {
 
 /** Without `confirmedHours`, it confirms the current hours. */
 async function confirmDisconnect(session: Session, confirmedHours?: number): Promise<void> {
-  const { store } = session;
-  const preview = previewStravaRemoval(store.records.getValue(), store.createPatchContext());
+  const preview = await loadStravaRemovalPreview(session);
   const serviceItems = preview.affectedItems.map((item) =>
     calculateCarriedHours(item, confirmedHours ?? item.hoursSinceLast),
   );
