@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -13,6 +14,7 @@ import { Text } from "./text";
 
 const NOTICE_TONES = {
   info: { className: "border-border", color: "muted", icon: Info },
+  success: { className: "border-success/40", color: "success", icon: CircleCheck },
   warning: { className: "border-warning/40", color: "warning", icon: TriangleAlert },
   danger: { className: "border-danger/40", color: "danger", icon: CircleAlert },
 } satisfies Record<string, { className: string; color: ColorName; icon: LucideIcon }>;
