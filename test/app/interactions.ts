@@ -16,6 +16,10 @@ export async function selectOption(name: string | RegExp): Promise<void> {
   await fireEventAsync.press(await screen.findByRole("radio", { name }));
 }
 
+export async function toggleCheckbox(name: string | RegExp): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole("checkbox", { name }));
+}
+
 export async function openTab(title: string): Promise<void> {
   await fireEventAsync.press(await screen.findByLabelText(new RegExp(`^${title} tab`)));
 }
