@@ -24,6 +24,12 @@ export function getGearOption(
   return listBikeOptions(account).find(({ value }) => value === bikeId) ?? IGNORE_OPTION;
 }
 
+export function describeGearTarget(account: AccountRecords, target: GearTarget): string {
+  const option = getGearOption(account, target);
+  if (option === IGNORE_OPTION) return "Not imported";
+  return option === DEFAULT_OPTION ? "Goes to your default bike" : `Goes to ${option.label}`;
+}
+
 export function readGearTarget(optionValue: string): GearTarget {
   const isIgnored = optionValue === IGNORE_OPTION.value;
   return {

@@ -45,7 +45,7 @@ export function DisconnectStravaSheet({ preview, onClose }: DisconnectStravaShee
       >
         <>
           {items.length > 0 && <ServiceHoursFields items={items} />}
-          <SubmitButton label="Disconnect" variant="danger" />
+          <SubmitButton label="Confirm and disconnect" variant="danger" />
           <Button label="Cancel" variant="secondary" onPress={onClose} />
         </>
       </Form>

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useAccountRecords } from "@/hooks/use-records";
 
-import { getGearOption } from "./bike-options";
+import { describeGearTarget } from "./bike-options";
 import { GearMappingSheet } from "./gear-mapping-sheet";
 
 export function GearMappingList({ mappings }: { mappings: GearMapping[] }) {
@@ -28,7 +28,7 @@ export function GearMappingList({ mappings }: { mappings: GearMapping[] }) {
           key={mapping.gearId}
           icon={BikeIcon}
           title={mapping.name}
-          subtitle={getGearOption(account, mapping).label}
+          subtitle={describeGearTarget(account, mapping)}
           onPress={() => setEditedMapping(mapping)}
         />
       ))}

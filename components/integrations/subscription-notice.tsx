@@ -13,7 +13,7 @@ export function SubscriptionNotice({ isPaused }: { isPaused: boolean }) {
   return (
     <Notice
       icon={Lock}
-      title={isPaused ? "Imports are paused" : "Ride import is part of Detent Pro"}
+      title={isPaused ? "Imports are paused" : "Part of Detent Pro"}
       text={
         isPaused
           ? "Your subscription has ended. Your rides stay, and imports catch up when you renew."

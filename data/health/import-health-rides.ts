@@ -3,6 +3,7 @@ import {
   buildImportStatus,
   calculateImportStart,
   getDeviceUtcOffsetSec,
+  listCreatedRides,
   parseHealthWorkout,
   planHealthImport,
   type Activity,
@@ -24,7 +25,7 @@ export const HEALTH_UNREADABLE_RESULT: ImportResult = {
 };
 
 async function saveActivities(store: RecordStore, activities: Activity[]): Promise<ImportResult> {
-  const { patches, ...result } = planHealthImport(
+  const { patches, errorCode } = planHealthImport(
     store.records.getValue(),
     activities,
     store.createPatchContext(),
@@ -32,7 +33,9 @@ async function saveActivities(store: RecordStore, activities: Activity[]): Promi
   for (let index = 0; index < patches.length; index += SYNC_LIMITS.patchesPerRequest) {
     await store.savePatches(patches.slice(index, index + SYNC_LIMITS.patchesPerRequest));
   }
-  return result;
+  // The store ignores the creation of a ride whose deletion is not synced yet.
+  const savedRides = listCreatedRides(patches).filter(({ id }) => store.findRecord("ride", id));
+  return { importedCount: savedRides.length, errorCode };
 }
 
 function saveStatus(

@@ -31,7 +31,7 @@ async function disconnectStrava(phone: Phone): Promise<void> {
   await phone.pressButton("Disconnect Strava");
   await phone.locateText(/^This removes 6 rides/).waitFor();
   await phone.saveScreenshot("imports-disconnect");
-  await phone.pressButton("Disconnect");
+  await phone.pressButton("Confirm and disconnect");
   await phone.locateText("Connect with Strava").waitFor();
 }
 

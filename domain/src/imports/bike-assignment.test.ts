@@ -9,11 +9,12 @@ import {
   buildGearMapping,
   buildHiddenImport,
   buildRideLog,
+  buildSpan,
   buildStravaRide,
   importBatch,
   SECOND_BIKE,
 } from "@/test/builders/imports";
-import { BIKE_ID, buildBike } from "@/test/builders/records";
+import { BIKE_ID, buildBike, buildRide } from "@/test/builders/records";
 
 import { buildGearMappingPatches, planImport, type GearMapping, type RideLog } from "./index.ts";
 
@@ -113,6 +114,20 @@ describe("buildGearMappingPatches", () => {
     const log = mapGear({ hiddenImports }, { bikeId: BIKE_ID });
 
     expect(log.rides).toMatchObject([{ bikeId: BIKE_ID, externalId: "strava-1" }]);
+  });
+
+  it.each([
+    { bike: "another", bikeId: SECOND_BIKE.id, expectedCount: 2 },
+    { bike: "the same", bikeId: BIKE_ID, expectedCount: 1 },
+  ])("counts a manual ride and its similar import on $bike bike as $expectedCount", (testCase) => {
+    const rides = [buildRide(buildSpan("18:00", 60))];
+    const hiddenImports = [
+      buildHiddenImport({ ...buildSpan("09:00", 60), gearId: "b1", reason: "replaced" }),
+    ];
+
+    const log = mapGear({ rides, hiddenImports }, { bikeId: testCase.bikeId });
+
+    expect(log.rides).toHaveLength(testCase.expectedCount);
   });
 
   it("does not restore a deleted ride", () => {

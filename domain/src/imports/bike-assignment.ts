@@ -1,11 +1,6 @@
-import {
-  findDefaultBike,
-  type Bike,
-  type HiddenImport,
-  type Integration,
-  type User,
-} from "../records/index.ts";
+import { findDefaultBike, type Bike, type Integration, type User } from "../records/index.ts";
 import { buildImportedRide, hasRatingOrNotes, type ImportedRide } from "./imported-ride.ts";
+import { pairSimilarRides } from "./matching.ts";
 import type { RideLogDraft } from "./ride-log.ts";
 
 export type GearMapping = Integration["gearMappings"][number];
@@ -42,16 +37,40 @@ export function reassignRide(
   else if (!hasRatingOrNotes(ride)) draft.hideRide(ride, "ignored");
 }
 
-/** Turns an ignored import back into a ride once its gear has a bike. Returns that ride. */
-export function restoreIgnoredImport(
+/**
+ * A manual ride replaces an import with another start only on the same bike. This marks each import
+ * of `externalIds` as ignored when its gear now goes elsewhere, for `restoreIgnoredImports`.
+ */
+export function unpairReassignedImports(
   draft: RideLogDraft,
-  hiddenImport: HiddenImport,
+  externalIds: ReadonlySet<string>,
   assignment: BikeAssignment,
-): ImportedRide | undefined {
-  const bikeId = findImportBikeId(assignment, hiddenImport.gearId);
-  if (hiddenImport.reason !== "ignored" || bikeId === null) return undefined;
-  const ride = buildImportedRide({ ...hiddenImport, id: draft.createId() }, bikeId);
-  draft.hiddenImports.delete(hiddenImport.id);
-  draft.setRide(ride);
-  return ride;
+): void {
+  for (const { rides, hiddenImports } of draft.groupByDay()) {
+    const pairs = pairSimilarRides(
+      rides.filter(({ source }) => source === "manual"),
+      hiddenImports.filter(({ reason }) => reason === "replaced"),
+      draft.log.utcOffsetSec,
+    );
+    for (const [manualRide, hidden] of pairs) {
+      const isSameBike = findImportBikeId(assignment, hidden.gearId) === manualRide.bikeId;
+      if (externalIds.has(hidden.externalId) && !isSameBike)
+        draft.hiddenImports.set(hidden.id, { ...hidden, reason: "ignored" });
+    }
+  }
+}
+
+/** Turns each ignored import of `externalIds` back into a ride once its gear has a bike. */
+export function restoreIgnoredImports(
+  draft: RideLogDraft,
+  externalIds: ReadonlySet<string>,
+  assignment: BikeAssignment,
+): void {
+  for (const hidden of draft.listHiddenImports("strava")) {
+    if (hidden.reason !== "ignored" || !externalIds.has(hidden.externalId)) continue;
+    const bikeId = findImportBikeId(assignment, hidden.gearId);
+    if (bikeId === null) continue;
+    draft.hiddenImports.delete(hidden.id);
+    draft.setRide(buildImportedRide({ ...hidden, id: draft.createId() }, bikeId));
+  }
 }

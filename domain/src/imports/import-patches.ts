@@ -5,7 +5,8 @@ import type { Activity, ImportSource } from "./activity.ts";
 import {
   findImportBikeId,
   reassignRide,
-  restoreIgnoredImport,
+  restoreIgnoredImports,
+  unpairReassignedImports,
   type BikeAssignment,
 } from "./bike-assignment.ts";
 import { removeDuplicates } from "./duplicates.ts";
@@ -97,9 +98,10 @@ export function buildGearMappingPatches(
   for (const ride of draft.listImportedRides("strava")) {
     if (ride.gearId === gearId) reassignRide(draft, ride, assignment);
   }
-  for (const hiddenImport of draft.listHiddenImports("strava")) {
-    if (hiddenImport.gearId === gearId) restoreIgnoredImport(draft, hiddenImport, assignment);
-  }
+  const gearImports = log.hiddenImports.filter((hidden) => hidden.gearId === gearId);
+  const externalIds = new Set(gearImports.map(({ externalId }) => externalId));
+  unpairReassignedImports(draft, externalIds, assignment);
+  restoreIgnoredImports(draft, externalIds, assignment);
   return finishDraft(draft);
 }
 

@@ -9,6 +9,7 @@ import {
   importBatch,
   SECOND_BIKE,
 } from "@/test/builders/imports";
+import { buildRide } from "@/test/builders/records";
 
 const RIDE = buildStravaRide({ title: "Forest loop", distanceM: 14_000, elevationM: 500 });
 
@@ -38,6 +39,21 @@ describe("an edit on Strava", () => {
 
     expect(log.rides).toMatchObject([{ bikeId: SECOND_BIKE.id }]);
   });
+
+  it.each(["ignored", "replaced"] as const)(
+    "restores a hidden import with reason %s when its gear changes to another bike's",
+    (reason) => {
+      const manualRide = buildRide(buildSpan("18:00", 60));
+
+      const log = importBatch(
+        { rides: [manualRide], hiddenImports: [buildHiddenImport({ gearId: "b2", reason })] },
+        { activities: [buildActivity("strava-1", { gearId: "b1", title: "Restored" })] },
+        { gearMappings: [buildGearMapping({ bikeId: SECOND_BIKE.id })] },
+      );
+
+      expect(log.rides).toMatchObject([manualRide, { bikeId: SECOND_BIKE.id, title: "Restored" }]);
+    },
+  );
 
   it("does not move the ride to a new default bike", () => {
     const user = { defaultBikeId: SECOND_BIKE.id };

@@ -1,6 +1,11 @@
 import type { HiddenImport, Ride } from "../records/index.ts";
 import { UNTITLED_RIDE_TITLE, type Activity, type ImportSource } from "./activity.ts";
-import { reassignRide, restoreIgnoredImport, type BikeAssignment } from "./bike-assignment.ts";
+import {
+  reassignRide,
+  restoreIgnoredImports,
+  unpairReassignedImports,
+  type BikeAssignment,
+} from "./bike-assignment.ts";
 import { hasRatingOrNotes } from "./imported-ride.ts";
 import { isOverlapping } from "./matching.ts";
 import type { RideLogDraft } from "./ride-log.ts";
@@ -50,20 +55,30 @@ export function findHiddenCopy(ride: Ride, hiddenImports: readonly HiddenImport[
   );
 }
 
+function mirrorHiddenImportEdits(
+  draft: RideLogDraft,
+  activitiesById: ReadonlyMap<string, Activity>,
+  assignment: BikeAssignment,
+): void {
+  const idsWithNewGear = new Set<string>();
+  for (const hidden of draft.listHiddenImports("strava")) {
+    const details = activitiesById.get(hidden.externalId)?.details;
+    if (!details) continue;
+    const { gearId, startAt, durationSec } = details;
+    draft.hiddenImports.set(hidden.id, { ...hidden, gearId, startAt, durationSec });
+    if (gearId !== hidden.gearId) idsWithNewGear.add(hidden.externalId);
+  }
+  unpairReassignedImports(draft, idsWithNewGear, assignment);
+  restoreIgnoredImports(draft, new Set(activitiesById.keys()), assignment);
+}
+
 /** Applies Strava's current values to the activities that are stored, except to fields that the user edited. */
 export function mirrorStravaEdits(
   draft: RideLogDraft,
   activitiesById: ReadonlyMap<string, Activity>,
   assignment: BikeAssignment,
 ): void {
-  for (const hiddenImport of draft.listHiddenImports("strava")) {
-    const details = activitiesById.get(hiddenImport.externalId)?.details;
-    if (!details) continue;
-    const { gearId, startAt, durationSec } = details;
-    const updatedImport = { ...hiddenImport, gearId, startAt, durationSec };
-    draft.hiddenImports.set(hiddenImport.id, updatedImport);
-    restoreIgnoredImport(draft, updatedImport, assignment);
-  }
+  mirrorHiddenImportEdits(draft, activitiesById, assignment);
   for (const ride of draft.listImportedRides("strava")) {
     const details = activitiesById.get(ride.externalId)?.details;
     if (!details) continue;

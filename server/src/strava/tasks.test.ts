@@ -198,6 +198,7 @@ describe("daily job", () => {
 
     await runDailyJob();
 
+    // The first subscriber's job has run, and the second one's is not due yet.
     expect(await listJobs(server)).toMatchObject([{ attempts: 0 }]);
   });
 });
