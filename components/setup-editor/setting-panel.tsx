@@ -17,13 +17,13 @@ import { AdjusterDial } from "@/components/suspension/adjuster-dial";
 import { AdjusterRangeButton } from "@/components/suspension/adjuster-range-button";
 import { SettingMetric } from "@/components/suspension/setting-metric";
 import { Panel } from "@/components/ui/card";
-import { NumberField } from "@/components/ui/form/text-field";
 import { Footnote } from "@/components/ui/notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/use-records";
 
+import { PressureControl } from "./pressure-control";
 import { replaceAdjuster, type SettingInput } from "./setup-form";
 
 const DIAL_SIZE = 92;
@@ -93,7 +93,7 @@ export function SettingPanel({ name, component }: SettingPanelProps) {
         />
       </View>
       {adjuster.unit === "psi" ? (
-        <NumberField name={`${name}.pressureInput`} label={label} unit={unitsPressure} />
+        <PressureControl name={name} label={label} setting={setting} />
       ) : (
         <SettingControl
           label={label}

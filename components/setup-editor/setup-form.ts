@@ -1,5 +1,9 @@
 import { clampToRange } from "@detent/domain/adjusters";
-import { hasSameScale, listEditableSettings, type ComponentSetting } from "@detent/domain/bikes";
+import {
+  convertAdjusterValue,
+  listEditableSettings,
+  type ComponentSetting,
+} from "@detent/domain/bikes";
 import {
   listInstalledSuspension,
   type Adjuster,
@@ -64,15 +68,12 @@ export function createSetupFormSchema(pressureUnit: PressureUnit) {
   });
 }
 
-/** A value has no meaning on another scale, so it restarts from the middle of the new range. */
 export function replaceAdjuster(setting: SettingInput, adjuster: Adjuster): SettingInput {
-  const value = hasSameScale(setting.adjuster, adjuster)
-    ? setting.value
-    : (adjuster.min + adjuster.max) / 2;
-  return { ...setting, adjuster, value: clampToRange(adjuster, value), isRangeEdited: true };
+  const value = convertAdjusterValue(setting.value, setting.adjuster, adjuster);
+  return { ...setting, adjuster, value, isRangeEdited: true };
 }
 
-function readSettingValue(setting: SettingInput, pressureUnit: PressureUnit): number {
+export function readSettingValue(setting: SettingInput, pressureUnit: PressureUnit): number {
   const { adjuster, pressureInput, storedValue, value } = setting;
   if (adjuster.unit !== "psi") return value;
   return clampToRange(

@@ -2,6 +2,7 @@ import {
   ADJUSTER_ROLE_DETAILS,
   clampToRange,
   formatAdjusterValue,
+  getOpenValue,
   type AdjusterGroup,
 } from "@detent/domain/adjusters";
 import type { Adjuster } from "@detent/domain/records";
@@ -21,8 +22,9 @@ export function getAdjusterColor(adjuster: Pick<Adjuster, "role">): ColorName {
 }
 
 function calculateTickIndex(adjuster: Adjuster, value: number): number {
-  const openValue = adjuster.direction === "from closed" ? adjuster.max : adjuster.min;
-  return Math.round(Math.abs(clampToRange(adjuster, value) - openValue) / adjuster.step);
+  return Math.round(
+    Math.abs(clampToRange(adjuster, value) - getOpenValue(adjuster)) / adjuster.step,
+  );
 }
 
 interface AdjusterDialProps {

@@ -1,5 +1,4 @@
-import { isRotaryAdjuster } from "@detent/domain/adjusters";
-import { formatAdjusterRange } from "@detent/domain/bikes";
+import { formatAdjusterRange, isCountableAdjuster } from "@detent/domain/bikes";
 import type { Adjuster } from "@detent/domain/records";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
@@ -36,7 +35,7 @@ export function AdjusterRangeButton({ label, adjuster, onChange }: AdjusterRange
           </Text>
           {adjuster.isEstimate && (
             <Text variant="caption" color="warning" className="text-right">
-              {isRotaryAdjuster(adjuster) ? "Estimate: count it" : "Estimate"}
+              {isCountableAdjuster(adjuster) ? "Estimate: count it" : "Estimate"}
             </Text>
           )}
         </View>

@@ -1,10 +1,10 @@
-import { isRotaryAdjuster } from "@detent/domain/adjusters";
 import {
   ADJUSTER_RANGE_LIMITS,
   applyLimits,
   applyPositionLabels,
   applyRotaryCount,
   getRotaryCount,
+  isCountableAdjuster,
 } from "@detent/domain/bikes";
 import type { Adjuster } from "@detent/domain/records";
 import {
@@ -37,13 +37,14 @@ export function buildRangeFormValues(
   const { unit, direction } = adjuster;
   const formatLimit = (value: number) =>
     unit === "psi" ? formatMagnitude(value, pressureUnit) : String(value);
-  // An estimated count starts empty, so that it cannot be confirmed without counting.
-  const count = adjuster.isEstimate ? "" : String(getRotaryCount(adjuster));
+  // An unknown count starts empty, so that it cannot be confirmed without counting.
+  const isLever = unit === "positions";
+  const count = adjuster.isEstimate || isLever ? "" : String(getRotaryCount(adjuster));
   return {
     unit,
     direction,
     min: formatLimit(adjuster.min),
-    max: isRotaryAdjuster(adjuster) ? count : formatLimit(adjuster.max),
+    max: isCountableAdjuster(adjuster) || isLever ? count : formatLimit(adjuster.max),
     positionLabels: adjuster.positionLabels?.join(", ") ?? "",
   };
 }

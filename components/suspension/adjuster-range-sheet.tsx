@@ -1,4 +1,5 @@
 import { ADJUSTER_ROLE_DETAILS, formatAdjusterTitle } from "@detent/domain/adjusters";
+import { isCountableAdjuster } from "@detent/domain/bikes";
 import type { Adjuster } from "@detent/domain/records";
 import MapPin from "lucide-react-native/icons/map-pin";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -33,7 +34,8 @@ const DIRECTION_OPTIONS = buildOptions<Adjuster["direction"]>({
   "from center": "Centre zero",
 });
 
-function CountFields({ adjuster, unit }: { adjuster: Adjuster; unit: "clicks" | "turns" }) {
+function CountFields({ adjuster }: { adjuster: Adjuster }) {
+  const { unit } = adjuster;
   const color = getAdjusterColor(adjuster);
   return (
     <>
@@ -73,9 +75,9 @@ function LimitFields({ unit }: Pick<Adjuster, "unit">) {
   );
 }
 
-function RangeFields({ adjuster, unit }: { adjuster: Adjuster; unit: Adjuster["unit"] }) {
-  if (unit === "clicks" || unit === "turns") return <CountFields adjuster={adjuster} unit={unit} />;
-  if (unit !== "positions") return <LimitFields unit={unit} />;
+function RangeFields({ adjuster }: { adjuster: Adjuster }) {
+  if (isCountableAdjuster(adjuster)) return <CountFields adjuster={adjuster} />;
+  if (adjuster.unit !== "positions") return <LimitFields unit={adjuster.unit} />;
   return (
     <TextField
       name="positionLabels"
@@ -117,7 +119,7 @@ export function AdjusterRangeSheet({ adjuster, onConfirm, onClose }: AdjusterRan
             {hasEditableScale && (
               <SelectField name="unit" label="Type" control="segments" options={UNIT_OPTIONS} />
             )}
-            <RangeFields adjuster={adjuster} unit={unit} />
+            <RangeFields adjuster={{ ...adjuster, unit }} />
             {hasEditableScale && unit !== "positions" && (
               <SelectField
                 name="direction"

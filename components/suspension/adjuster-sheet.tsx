@@ -26,6 +26,12 @@ const COUNTING_INSTRUCTIONS: Record<Adjuster["direction"], string> = {
   "from center": "Zero is the middle mark. Plus is clockwise and firmer.",
 };
 
+function getCountingInstruction({ role, direction }: Adjuster): string {
+  return role === "preload"
+    ? "Zero is where the spring is just held, with no play. Count clockwise from there."
+    : COUNTING_INSTRUCTIONS[direction];
+}
+
 interface AdjusterSheetProps {
   setting: AdjusterSetting;
   onClose: () => void;
@@ -49,7 +55,7 @@ export function AdjusterSheet({ setting, onClose }: AdjusterSheetProps) {
       </Panel>
       {adjuster.location ? <Footnote icon={MapPin} text={adjuster.location} /> : null}
       {isRotaryAdjuster(adjuster) && (
-        <Footnote icon={RotateCw} text={COUNTING_INSTRUCTIONS[adjuster.direction]} />
+        <Footnote icon={RotateCw} text={getCountingInstruction(adjuster)} />
       )}
       <Footnote
         icon={Ruler}

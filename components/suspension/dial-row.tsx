@@ -10,14 +10,24 @@ import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/use-records";
+import { useThemeColors } from "@/hooks/use-theme";
 
-import { AdjusterDial } from "./adjuster-dial";
+import { AdjusterDial, getAdjusterColor } from "./adjuster-dial";
 import { AdjusterSheet } from "./adjuster-sheet";
 
 /** True for what DialRow draws: dials and levers. */
 export function isDialOrLever({ adjuster }: AdjusterSetting): boolean {
   return (
     isRotaryAdjuster(adjuster) || (adjuster.unit === "positions" && adjuster.role !== "springRate")
+  );
+}
+
+function LeverPosition({ adjuster, value }: AdjusterSetting) {
+  const borderColor = useThemeColors()[getAdjusterColor(adjuster)];
+  return (
+    <View className="rounded-full border bg-surface px-2.5 py-1" style={{ borderColor }}>
+      <Text variant="label">{formatAdjusterValue(adjuster, value, "psi")}</Text>
+    </View>
   );
 }
 
@@ -44,9 +54,7 @@ export function DialRow({ settings, dialSize }: DialRowProps) {
             <AdjusterDial adjuster={adjuster} value={value} size={dialSize} />
           ) : (
             <View className="justify-center" style={{ minHeight: dialSize }}>
-              <View className="rounded-full border border-compression bg-compression/15 px-2.5 py-1">
-                <Text variant="label">{formatAdjusterValue(adjuster, value, unitsPressure)}</Text>
-              </View>
+              <LeverPosition adjuster={adjuster} value={value} />
             </View>
           )}
           <Text variant="caption" className="px-0.5">

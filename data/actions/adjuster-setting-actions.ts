@@ -1,8 +1,4 @@
-import {
-  buildAdjusterRangePatches,
-  buildChildSetupPatches,
-  type ComponentSetting,
-} from "@detent/domain/bikes";
+import { buildApplySettingsPatches, type ComponentSetting } from "@detent/domain/bikes";
 import type { BikeRecords } from "@detent/domain/records";
 
 import type { RecordStore } from "../record-store";
@@ -14,8 +10,7 @@ export function applySettings(
   source: "baseline" | "manual",
   settings: readonly ComponentSetting[],
 ): Promise<void> {
-  return store.savePatches([
-    ...buildAdjusterRangePatches(records, settings),
-    ...buildChildSetupPatches(records, source, settings, store.createPatchContext()),
-  ]);
+  return store.savePatches(
+    buildApplySettingsPatches(records, source, settings, store.createPatchContext()),
+  );
 }

@@ -31,5 +31,5 @@ export function unblockChange(
   records: BikeRecords,
   blockedChange: BlockedChange,
 ): Promise<void> {
-  return store.savePatches(buildUnblockPatches(records, blockedChange));
+  return store.savePatches(buildUnblockPatches(records, [blockedChange]));
 }

@@ -25,13 +25,19 @@ export function formatAdjusterValue(
   return adjuster.direction === "from center" && value > 0 ? `+${magnitude}` : magnitude;
 }
 
+/** Returns where a dial's count starts: "from closed". */
+export function formatCountingOrigin({ role, direction }: Adjuster): string {
+  if (role === "preload") return "from zero";
+  return direction === "from center" ? "from centre" : direction;
+}
+
 /** Returns the text that follows a value: "psi", "from closed", "turns from open", or "" for a lever. */
 export function formatAdjusterUnit(
   adjuster: Adjuster,
   value: number,
   pressureUnit: PressureUnit,
 ): string {
-  const origin = adjuster.direction === "from center" ? "from centre" : adjuster.direction;
+  const origin = formatCountingOrigin(adjuster);
   switch (adjuster.unit) {
     case "psi":
       return pressureUnit;

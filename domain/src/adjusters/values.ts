@@ -19,6 +19,11 @@ export function offsetValue(
   return value + getValueSign(adjuster, direction) * amount;
 }
 
+/** Returns the value with the least damping or spring. */
+export function getOpenValue(adjuster: Adjuster): number {
+  return adjuster.direction === "from closed" ? adjuster.max : adjuster.min;
+}
+
 export function getChangeDirection(adjuster: Adjuster, from: number, to: number): ChangeDirection {
   return Math.sign(to - from) === getValueSign(adjuster, "increase") ? "increase" : "decrease";
 }

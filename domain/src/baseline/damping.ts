@@ -1,4 +1,4 @@
-import { ADJUSTER_ROLE_DETAILS, offsetValue } from "../adjusters/index.ts";
+import { ADJUSTER_ROLE_DETAILS, getOpenValue, offsetValue } from "../adjusters/index.ts";
 import { findCatalogDamper, findDampingChart, readChart } from "../catalog/index.ts";
 import type { Adjuster, AdjusterRole, Component, RidingStyle, Terrain } from "../records/index.ts";
 import { findMainSpringAdjuster } from "../sag/index.ts";
@@ -67,8 +67,7 @@ function estimateFromWeight(
   const { reference, perKg } = isCompression ? COMPRESSION_FRACTION : REBOUND_FRACTION;
   const referenceFraction = adjuster.direction === "from center" ? 0.5 : reference;
   const fraction = referenceFraction + perKg * (riderWeightKg - REFERENCE_WEIGHT_KG);
-  const openValue = adjuster.direction === "from closed" ? adjuster.max : adjuster.min;
-  return addDamping(adjuster, openValue, clampNumber(fraction, FRACTION_RANGE));
+  return addDamping(adjuster, getOpenValue(adjuster), clampNumber(fraction, FRACTION_RANGE));
 }
 
 /** Returns the unrounded value of a dial or lever. Every lever but a rebound lever starts open. */

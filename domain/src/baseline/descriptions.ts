@@ -1,4 +1,4 @@
-import { isRotaryAdjuster } from "../adjusters/index.ts";
+import { formatCountingOrigin, isRotaryAdjuster } from "../adjusters/index.ts";
 import type { Adjuster, Component } from "../records/index.ts";
 import type { BaselineBasis } from "./types.ts";
 
@@ -37,18 +37,12 @@ export function describeBasis(
     : `${source} Check sag to confirm.`;
 }
 
-const DIRECTION_LABELS: Record<Adjuster["direction"], string> = {
-  "from closed": "from closed",
-  "from open": "from open",
-  "from center": "from centre",
-};
-
 /** Returns "Dials show clicks from closed.", or names the dials when they differ. It is empty without dials. */
 export function describeCounting(adjusters: readonly Adjuster[]): string {
   const namesByScale = new Map<string, string[]>();
-  for (const { name, unit, direction } of adjusters.filter(isRotaryAdjuster)) {
-    const scale = `${unit} ${DIRECTION_LABELS[direction]}`;
-    namesByScale.set(scale, [...(namesByScale.get(scale) ?? []), name]);
+  for (const adjuster of adjusters.filter(isRotaryAdjuster)) {
+    const scale = `${adjuster.unit} ${formatCountingOrigin(adjuster)}`;
+    namesByScale.set(scale, [...(namesByScale.get(scale) ?? []), adjuster.name]);
   }
   return [...namesByScale]
     .map(([scale, names]) =>

@@ -15,7 +15,7 @@ import { estimateForkPressurePsi } from "./uncharted-fork.ts";
 
 /** Fractions of the chart pressure. The style offsets follow the sag targets. */
 const STYLE_PRESSURE_OFFSETS: Record<RidingStyle, number> = {
-  xc: 0.04,
+  xc: 0.03,
   trail: 0,
   enduro: 0,
   downhill: -0.03,

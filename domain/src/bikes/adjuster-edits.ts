@@ -17,7 +17,7 @@ function findByRole(adjusters: readonly Adjuster[], role: AdjusterRole): Adjuste
 function listDistinctAdjusters(adjusters: readonly Adjuster[]): Adjuster[] {
   const hasCoil = adjusters[0]?.role === "springRate";
   return adjusters
-    .filter((adjuster) => adjuster === findByRole(adjusters, adjuster.role))
+    .filter(({ role }, index) => index === adjusters.findIndex((other) => other.role === role))
     .filter(({ unit }) => !hasCoil || unit !== "psi");
 }
 
@@ -57,7 +57,7 @@ export function rebuildAdjusters(
   );
 }
 
-/** Lists the adjusters of `snapshot` with a user-confirmed range that `details` has no place for. */
+/** Lists the adjusters of `snapshot` with a user-confirmed range that does not carry over to `details`. */
 export function listDiscardedRanges(
   snapshot: AdjusterSnapshot,
   details: ComponentDetails,

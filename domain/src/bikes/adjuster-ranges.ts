@@ -1,4 +1,11 @@
-import { formatAdjusterSetting, formatAdjusterValue } from "../adjusters/index.ts";
+import {
+  clampToRange,
+  formatAdjusterSetting,
+  formatAdjusterValue,
+  getOpenValue,
+  isRotaryAdjuster,
+  offsetValue,
+} from "../adjusters/index.ts";
 import type { Adjuster, NumberRange } from "../records/index.ts";
 import { formatCount, type PressureUnit } from "../units/index.ts";
 
@@ -28,6 +35,27 @@ export function hasSameRange(left: Adjuster, right: Adjuster): boolean {
     left.max === right.max &&
     left.positionLabels?.join() === right.positionLabels?.join()
   );
+}
+
+/** Fits a value of `original` to `corrected`. On another scale it keeps its share of the range from open. */
+export function convertAdjusterValue(
+  value: number,
+  original: Adjuster,
+  corrected: Adjuster,
+): number {
+  if (hasSameScale(original, corrected)) return clampToRange(corrected, value);
+  const originalSpan = Math.max(original.step, original.max - original.min);
+  const fraction = Math.abs(value - getOpenValue(original)) / originalSpan;
+  const offset = fraction * (corrected.max - corrected.min);
+  return clampToRange(
+    corrected,
+    offsetValue(corrected, getOpenValue(corrected), "increase", offset),
+  );
+}
+
+/** False for preload: its limit is the manufacturer's, and turning it to a stop can bind the coil. */
+export function isCountableAdjuster(adjuster: Adjuster): boolean {
+  return isRotaryAdjuster(adjuster) && adjuster.role !== "preload";
 }
 
 /** Returns the clicks or turns from end to end. */
@@ -67,7 +95,7 @@ export function applyPositionLabels(adjuster: Adjuster, positionLabels: string[]
   };
 }
 
-/** Confirms the limits of a pressure, a spring rate or spacers, rounded to the adjuster's step. */
+/** Confirms the limits of a pressure, a spring rate, preload or spacers, rounded to the adjuster's step. */
 export function applyLimits(adjuster: Adjuster, { min, max }: NumberRange): Adjuster {
   const roundToStep = (value: number) => Math.round(value / adjuster.step) * adjuster.step;
   return { ...adjuster, min: roundToStep(min), max: roundToStep(max), isEstimate: false };

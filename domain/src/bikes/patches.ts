@@ -8,6 +8,7 @@ import {
   type PatchContext,
 } from "../sync/index.ts";
 import type { BikeFields, ComponentFields } from "./fields.ts";
+import { buildRescaledUnblockPatches } from "./rescaled-adjusters.ts";
 import { buildChildSetupPatches, listReplacementSettings } from "./settings.ts";
 
 export interface NewComponent {
@@ -92,6 +93,7 @@ export function buildCorrectComponentPatches(
   const settings = listReplacementSettings(records, user, original, corrected);
   return [
     ...buildChangedFieldPatches("component", original, fields),
+    ...buildRescaledUnblockPatches(records, [corrected]),
     ...buildChildSetupPatches({ ...records, components }, "manual", settings, context),
   ];
 }

@@ -17,6 +17,7 @@ import {
 } from "../setup/index.ts";
 import { buildChangedFieldPatches, type Patch, type PatchContext } from "../sync/index.ts";
 import { hasSameScale } from "./adjuster-ranges.ts";
+import { buildRescaledUnblockPatches } from "./rescaled-adjusters.ts";
 
 export interface ComponentSetting extends AdjusterSetting {
   componentId: string;
@@ -110,19 +111,33 @@ export function buildChildSetupPatches(
   return buildApplySetupPatches(records, { source, values }, context);
 }
 
-/** Stores the adjusters of `settings` whose range differs from their component's. */
-export function buildAdjusterRangePatches(
+function replaceAdjusters(component: Component, settings: readonly ComponentSetting[]): Component {
+  const adjusters = component.adjusters.map(
+    (adjuster) =>
+      settings.find(
+        (setting) =>
+          setting.componentId === component.id && setting.adjuster.name === adjuster.name,
+      )?.adjuster ?? adjuster,
+  );
+  return { ...component, adjusters };
+}
+
+/** Stores the ranges that `settings` correct, and applies a child setup with their values. */
+export function buildApplySettingsPatches(
   records: BikeRecords,
+  source: "baseline" | "manual",
   settings: readonly ComponentSetting[],
+  context: PatchContext,
 ): Patch[] {
-  return listInstalledSuspension(records.components).flatMap((component) => {
-    const adjusters = component.adjusters.map(
-      (adjuster) =>
-        settings.find(
-          (setting) =>
-            setting.componentId === component.id && setting.adjuster.name === adjuster.name,
-        )?.adjuster ?? adjuster,
-    );
-    return buildChangedFieldPatches("component", component, { adjusters });
-  });
+  const components = listInstalledSuspension(records.components);
+  return [
+    ...components.flatMap((component) =>
+      buildChangedFieldPatches("component", component, replaceAdjusters(component, settings)),
+    ),
+    ...buildRescaledUnblockPatches(
+      records,
+      components.map((component) => replaceAdjusters(component, settings)),
+    ),
+    ...buildChildSetupPatches(records, source, settings, context),
+  ];
 }

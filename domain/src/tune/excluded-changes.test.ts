@@ -56,9 +56,7 @@ it("resolves an excluded change that was unblocked afterwards", () => {
 });
 
 it("keeps earlier unblockedChanges when it adds one", () => {
-  const patches = listBlockedChanges(RECORDS).flatMap((blockedChange) =>
-    buildUnblockPatches(RECORDS, blockedChange),
-  );
+  const patches = buildUnblockPatches(RECORDS, listBlockedChanges(RECORDS));
 
   const unblockedChanges = [LSR_REFERENCE, { componentId: FORK_ID, adjuster: "Air pressure" }];
   expect(patches).toMatchObject([{ id: TRIAL_ID, fields: { unblockedChanges } }]);

@@ -42,12 +42,17 @@ export function resolveExcludedChanges(
   });
 }
 
-/** Permits `blockedChange` in later advice. The setup keeps its outcome and its other blocks. */
-export function buildUnblockPatches(records: BikeRecords, blockedChange: BlockedChange): Patch[] {
-  const { component, adjuster, setupId } = blockedChange;
-  const setup = records.setups.find(({ id }) => id === setupId);
-  if (!setup) return [];
-  const reference = { componentId: component.id, adjuster: adjuster.name };
-  const unblockedChanges = [...setup.unblockedChanges, reference];
-  return [buildUpdatePatch("setup", setupId, { unblockedChanges })];
+/** Permits `blockedChanges` in later advice. Each setup keeps its outcome and its other blocks. */
+export function buildUnblockPatches(
+  records: BikeRecords,
+  blockedChanges: readonly BlockedChange[],
+): Patch[] {
+  return records.setups.flatMap((setup) => {
+    const references = blockedChanges
+      .filter(({ setupId }) => setupId === setup.id)
+      .map(({ component, adjuster }) => ({ componentId: component.id, adjuster: adjuster.name }));
+    if (references.length === 0) return [];
+    const unblockedChanges = [...setup.unblockedChanges, ...references];
+    return buildUpdatePatch("setup", setup.id, { unblockedChanges });
+  });
 }
