@@ -7,18 +7,18 @@ import {
   type BikeRecords,
 } from "@detent/domain/records";
 import { formatQuantity } from "@detent/domain/units";
-import { useNavigation } from "expo-router";
+import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Ruler from "lucide-react-native/icons/ruler";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { returnToBike } from "@/components/bike/bike-navigation";
 import { AdviceSourceFootnote } from "@/components/suspension/advice-source-footnote";
 import { Button } from "@/components/ui/button";
 import { StackHeader } from "@/components/ui/header";
+import { navigateBack } from "@/components/ui/navigation";
 import { Footnote } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { applySettings } from "@/data/actions/adjuster-setting-actions";
@@ -31,8 +31,6 @@ import { useToast } from "@/hooks/use-toast";
 import { BaselineCard } from "./baseline-card";
 import type { BaselineResult } from "./rider-step";
 
-const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
-
 interface ResultStepProps {
   records: BikeRecords;
   result: BaselineResult;
@@ -40,7 +38,6 @@ interface ResultStepProps {
 }
 
 export function ResultStep({ records, result, onBack }: ResultStepProps) {
-  const navigation = useNavigation();
   const { store } = useSession();
   const { haptics } = useAdapters();
   const { showToast } = useToast();
@@ -60,7 +57,7 @@ export function ResultStep({ records, result, onBack }: ResultStepProps) {
     return { component, baseline, settings };
   });
 
-  const applyAction = useAction(async (nextPath: "sag-check" | undefined) => {
+  const applyAction = useAction(async (closeScreen: () => void) => {
     await applySettings(
       store,
       records,
@@ -69,14 +66,14 @@ export function ResultStep({ records, result, onBack }: ResultStepProps) {
     );
     haptics.playSuccess();
     showToast({ text: "Baseline applied", tone: "success" });
-    returnToBike(records.bike.id, nextPath);
+    return closeScreen;
   });
   const isApplied = applyAction.isPending || applyAction.isSuccess;
 
-  // The system's back action returns to the form. Other navigation closes the screen.
-  usePreventRemove(true, ({ data: { action } }) =>
-    BACK_ACTION_TYPES.includes(action.type) ? onBack() : navigation.dispatch(action),
-  );
+  // The system's back action returns to the form, so the screen closes only after that guard is off.
+  usePreventRemove(!applyAction.isSuccess, onBack);
+  const closeScreen = applyAction.data;
+  useEffect(() => closeScreen?.(), [closeScreen]);
 
   const subtitle = joinDetails([
     formatQuantity(result.riderWeightKg, unitsWeight),
@@ -95,14 +92,16 @@ export function ResultStep({ records, result, onBack }: ResultStepProps) {
             variant="secondary"
             className="shrink"
             isDisabled={isApplied}
-            onPress={() => applyAction.mutate("sag-check")}
+            onPress={() =>
+              applyAction.mutate(() => router.replace(`/bikes/${records.bike.id}/sag-check`))
+            }
           />
           <Button
             label="Apply"
             icon={Check}
             className="grow"
             isLoading={isApplied}
-            onPress={() => applyAction.mutate(undefined)}
+            onPress={() => applyAction.mutate(navigateBack)}
           />
         </View>
       }

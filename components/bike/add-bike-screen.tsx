@@ -1,10 +1,11 @@
+import { router } from "expo-router";
+
 import { addBike } from "@/data/actions/bike-actions";
 import { useSession } from "@/hooks/use-session";
 
 import { INITIAL_ADD_BIKE_VALUES, listNewComponents, type AddBikeValues } from "./add-bike-form";
 import { ADD_BIKE_STEPS } from "./add-bike-steps";
 import { readBikeFields } from "./bike-form";
-import { returnToBike } from "./bike-navigation";
 import { StepForm } from "./step-form";
 
 export function AddBikeScreen() {
@@ -12,7 +13,9 @@ export function AddBikeScreen() {
 
   async function saveBike(values: AddBikeValues) {
     const bikeId = await addBike(store, readBikeFields(values), listNewComponents(values));
-    returnToBike(bikeId, "baseline");
+    // Bike Detail goes beneath Baseline, so that closing Baseline shows the new bike.
+    router.dismissTo(`/bikes/${bikeId}`, { withAnchor: true });
+    router.push(`/bikes/${bikeId}/baseline`);
   }
 
   return (

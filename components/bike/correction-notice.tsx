@@ -24,7 +24,8 @@ interface CorrectionNoticeProps {
 export function CorrectionNotice({ original, fields, replacementSettings }: CorrectionNoticeProps) {
   const { unitsPressure } = useUser();
   const rangeTexts = listDiscardedRanges(original, fields).map(
-    (adjuster) => `${formatName(adjuster)} (${formatAdjusterRange(adjuster, unitsPressure)})`,
+    (adjuster) =>
+      `${formatName(adjuster)} (${lowercaseFirstWord(formatAdjusterRange(adjuster, unitsPressure))})`,
   );
   const settingNames = replacementSettings.map(({ adjuster }) => formatName(adjuster));
   return (

@@ -5,6 +5,7 @@ import {
   type ComponentKind,
 } from "@detent/domain/records";
 import { findCurrentSetup } from "@detent/domain/setup";
+import { router } from "expo-router";
 import { useField } from "formik";
 import type { ReactNode } from "react";
 import { object } from "yup";
@@ -24,7 +25,6 @@ import { useSession } from "@/hooks/use-session";
 import { useToast } from "@/hooks/use-toast";
 
 import { AdjusterStepFields } from "./adjuster-list-card";
-import { returnToBike } from "./bike-navigation";
 import {
   buildEmptyComponentValues,
   componentFormSchema,
@@ -116,10 +116,8 @@ export function InstallComponentForm({
     });
     if (isSuspensionKind(kind)) {
       // Without a setup, the other end needs a baseline too.
-      returnToBike(
-        bikeId,
-        findCurrentSetup(records) ? `baseline?componentId=${componentId}` : "baseline",
-      );
+      const query = findCurrentSetup(records) ? `?componentId=${componentId}` : "";
+      router.replace(`/bikes/${bikeId}/baseline${query}`);
     } else {
       showToast({ text: `${COMPONENT_KIND_LABELS[kind]} saved`, tone: "success" });
       navigateBack();

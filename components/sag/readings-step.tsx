@@ -1,6 +1,7 @@
 import type { ComponentSetting } from "@detent/domain/bikes";
 import type { BikeRecords } from "@detent/domain/records";
 import type { SagReading } from "@detent/domain/sag";
+import { findOpenTrial } from "@detent/domain/setup";
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { View } from "react-native";
@@ -9,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { CheckboxRow } from "@/components/ui/checkbox-row";
 import { StackHeader } from "@/components/ui/header";
 import { navigateBack } from "@/components/ui/navigation";
+import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { applySettings } from "@/data/actions/adjuster-setting-actions";
 import { useAction } from "@/hooks/use-action";
@@ -83,6 +85,9 @@ export function ReadingsStep({ records, readings, onMeasureAgain }: ReadingsStep
       }
       footer={<View className="flex-row gap-2">{footerButtons}</View>}
     >
+      {settings.length > 0 && findOpenTrial(records) && (
+        <Notice text="A tune is on trial. Applying a correction ends the trial." />
+      )}
       {readings.map((reading) => {
         const { id, kind } = reading.component;
         return (

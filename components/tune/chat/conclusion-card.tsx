@@ -1,6 +1,5 @@
 import {
   formatSuspensionName,
-  type AdviceSource,
   type BikeRecords,
   type Component,
   type TuneConclusion,
@@ -12,15 +11,13 @@ import {
   resolveExcludedChanges,
 } from "@detent/domain/tune";
 import { formatDate } from "@detent/domain/units";
-import type { LucideIcon } from "lucide-react-native";
-import BookOpen from "lucide-react-native/icons/book-open";
 import Hand from "lucide-react-native/icons/hand";
 import History from "lucide-react-native/icons/history";
 import Scale from "lucide-react-native/icons/scale";
-import Sparkles from "lucide-react-native/icons/sparkles";
 import { Fragment } from "react";
 
 import { AdjustmentPanel } from "@/components/suspension/adjustment-panel";
+import { AdviceSourceFootnote } from "@/components/suspension/advice-source-footnote";
 import { Card, CardHeader } from "@/components/ui/card";
 import { Footnote } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
@@ -32,24 +29,23 @@ const CONCLUSION_TITLES: Record<TuneConclusion["kind"], string> = {
   none: "No change to suggest",
 };
 
-const SOURCE_FOOTNOTES: Record<AdviceSource, { icon: LucideIcon; text: string }> = {
-  rules: { icon: BookOpen, text: "From Detent’s built-in tuning rules." },
-  languageModel: { icon: Sparkles, text: "From an AI model, kept within your adjusters’ limits." },
-};
-
 interface ConclusionProps {
   records: BikeRecords;
   session: TuneSession;
   conclusion: TuneConclusion;
 }
 
+/** Consecutive changes with the same reason show it once, below the last. */
 function ProposedChanges({ records, session, conclusion }: ConclusionProps) {
+  const adjustments = listProposedAdjustments(records.components, session);
   return (
     <>
-      {listProposedAdjustments(records.components, session).map((adjustment) => (
+      {adjustments.map((adjustment, index) => (
         <Fragment key={`${adjustment.component.id}/${adjustment.adjuster.name}`}>
           <AdjustmentPanel adjustment={adjustment} isAtLimit={adjustment.isAtLimit} />
-          {adjustment.reason ? <Text>{adjustment.reason}</Text> : null}
+          {adjustment.reason && adjustment.reason !== adjustments[index + 1]?.reason ? (
+            <Text>{adjustment.reason}</Text>
+          ) : null}
         </Fragment>
       ))}
       <Footnote icon={Hand} text={conclusion.text} />
@@ -89,7 +85,7 @@ export function ConclusionCard({ component, ...props }: ConclusionCardProps) {
         <Text>{conclusion.text}</Text>
       )}
       <ExcludedChanges records={records} conclusion={conclusion} />
-      <Footnote {...SOURCE_FOOTNOTES[session.adviceSource]} />
+      <AdviceSourceFootnote adviceSource={session.adviceSource} />
     </Card>
   );
 }

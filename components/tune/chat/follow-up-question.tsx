@@ -1,14 +1,21 @@
 import { MAX_QUESTION_COUNT } from "@detent/domain/advice";
 import type { TuneMessage } from "@detent/domain/records";
+import { router } from "expo-router";
+import Ruler from "lucide-react-native/icons/ruler";
 import { View } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { ConnectionNotice } from "@/components/ui/connection-notice";
 import { Text } from "@/components/ui/text";
 
 import { MessageBubble } from "./message-bubble";
 
+/** Matches the text, because a language model's question has no questionId. */
+const SAG_QUESTION_PATTERN = /\bsag\b/i;
+
 interface FollowUpQuestionProps {
+  bikeId: string;
   question: TuneMessage;
   questionNumber: number;
   isConnected: boolean;
@@ -16,6 +23,7 @@ interface FollowUpQuestionProps {
 }
 
 export function FollowUpQuestion({
+  bikeId,
   question,
   questionNumber,
   isConnected,
@@ -37,6 +45,16 @@ export function FollowUpQuestion({
         </View>
       ) : (
         <ConnectionNotice text="This chat is saved. Answer when you have a signal." />
+      )}
+      {SAG_QUESTION_PATTERN.test(question.text) && (
+        <Button
+          label="Measure my sag"
+          icon={Ruler}
+          variant="secondary"
+          size="compact"
+          className="self-start"
+          onPress={() => router.push(`/bikes/${bikeId}/sag-check`)}
+        />
       )}
     </>
   );

@@ -53,6 +53,7 @@ export function OpenChat({ session }: { session: TuneSession }) {
         footer={<AnswerForm key={questionNumber} isDisabled={!isConnected} onSend={sendText} />}
       >
         <FollowUpQuestion
+          bikeId={session.bikeId}
           question={lastMessage}
           questionNumber={questionNumber}
           isConnected={isConnected}

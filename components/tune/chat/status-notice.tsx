@@ -2,7 +2,6 @@ import type { BikeRecords, Outcome, Setup, TuneSession } from "@detent/domain/re
 import { findOpenTrial } from "@detent/domain/setup";
 import { calculateTuneStatus, findAppliedSetup } from "@detent/domain/tune";
 import { formatDate } from "@detent/domain/units";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 
 import { Notice } from "@/components/ui/notice";
 import { useNow } from "@/hooks/use-now";
@@ -18,7 +17,7 @@ function AppliedNotice({ records, setup }: { records: BikeRecords; setup: Setup 
   if (setup.outcome === null && findOpenTrial(records) === setup) {
     return (
       <Notice
-        icon={CircleCheck}
+        tone="success"
         title="Applied. Now ride it"
         text="Make the change on the bike and ride a section you know. Then log the ride as better, the same or worse. You can always go back."
       />
@@ -26,7 +25,6 @@ function AppliedNotice({ records, setup }: { records: BikeRecords; setup: Setup 
   }
   return (
     <Notice
-      icon={CircleCheck}
       title={`Applied on ${formatDate(setup.createdAt, now)}`}
       text={setup.outcome ? OUTCOME_SENTENCES[setup.outcome] : "You didn’t rate it."}
     />
