@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import {
+  APIError,
   APIException,
   Environment,
   SignedDataVerifier,
@@ -34,6 +35,7 @@ export function buildTransaction(
 
 /** Signs data with a certificate chain of its own and answers the status API from memory. */
 export class FakeAppStore {
+  isApiFailing = false;
   readonly chain = createCertificateChain();
   private readonly itemsByKey = new Map<string, LastTransactionsItem>();
   /** The production adapter, with Apple's verifier trusting `chain`. */
@@ -81,8 +83,10 @@ export class FakeAppStore {
       ),
       api: {
         getAllSubscriptionStatuses: (transactionId) => {
+          if (this.isApiFailing) return Promise.reject(new APIException(500));
           const item = this.itemsByKey.get([environment, transactionId].join());
-          if (!item) return Promise.reject(new APIException(404));
+          if (!item)
+            return Promise.reject(new APIException(404, APIError.TRANSACTION_ID_NOT_FOUND));
           return Promise.resolve({ data: [{ lastTransactions: [item] }] });
         },
       },

@@ -25,6 +25,7 @@ beforeAll(async () => {
   server = await startTestServer({ billingStores, logger: createLogger("silent") });
 });
 beforeEach(async () => {
+  appStore.isApiFailing = false;
   account = await createTestUser(server);
 });
 afterAll(() => server.close());
@@ -111,8 +112,15 @@ describe("receipts", () => {
     expect((await readStoredUser(server, account)).subscriptionExpiresAt).toBe(PERIOD_END);
   });
 
-  it("returns provider_unavailable when the status API fails", async () => {
+  it("grants nothing for a genuine transaction that the status API does not know", async () => {
     const receipt = await appStore.chain.signPayload(buildTransaction());
+
+    expect(await submitReceipt(receipt)).toEqual({ isActive: false });
+  });
+
+  it("returns provider_unavailable when the status API fails", async () => {
+    const receipt = await appStore.saveTransaction(buildTransaction());
+    appStore.isApiFailing = true;
 
     await expect(submitReceipt(receipt)).rejects.toMatchObject({ code: "provider_unavailable" });
   });

@@ -1,4 +1,6 @@
 import {
+  APIError,
+  APIException,
   Environment,
   Status,
   VerificationException,
@@ -47,6 +49,23 @@ function throwVerificationError(error: unknown): never {
   throw new ApiError("invalid_receipt", "the data must be signed by the App Store for this app");
 }
 
+async function fetchLatestItem(
+  api: AppStoreClients["api"],
+  purchaseId: string,
+): Promise<LastTransactionsItem | undefined> {
+  try {
+    const { data: groups = [] } = await api.getAllSubscriptionStatuses(purchaseId);
+    return groups
+      .flatMap(({ lastTransactions = [] }) => lastTransactions)
+      .find(({ originalTransactionId }) => originalTransactionId === purchaseId);
+  } catch (error) {
+    const isUnknown =
+      error instanceof APIException && error.apiError === APIError.TRANSACTION_ID_NOT_FOUND;
+    if (isUnknown) return undefined;
+    throw error;
+  }
+}
+
 async function readExpiryMs(
   verifier: SignedDataVerifier,
   { status, signedRenewalInfo = "" }: LastTransactionsItem,
@@ -69,13 +88,9 @@ async function fetchSubscription(
     await verifier.verifyAndDecodeTransaction(signedTransaction);
   if (!purchaseId || !isPlanProductId(productId)) return null;
 
-  const { data: groups = [] } = await api.getAllSubscriptionStatuses(purchaseId);
-  const latestItem = groups
-    .flatMap(({ lastTransactions = [] }) => lastTransactions)
-    .find(({ originalTransactionId }) => originalTransactionId === purchaseId);
-  if (!latestItem?.signedTransactionInfo) {
-    throw new Error(`the App Store returned no status for originalTransactionId ${purchaseId}`);
-  }
+  const latestItem = await fetchLatestItem(api, purchaseId);
+  // An error here would leave an old transaction unfinished on the device, where it blocks a new purchase.
+  if (!latestItem?.signedTransactionInfo) return { purchaseId, expiresAt: null };
 
   const transaction = await verifier.verifyAndDecodeTransaction(latestItem.signedTransactionInfo);
   const expiryMs = await readExpiryMs(verifier, latestItem, transaction);
