@@ -11,7 +11,7 @@ function buildIntro(reason: string | undefined, now: Date): { title: string; tex
   if (reason === "tunes") {
     return {
       title: "Keep tuning",
-      text: `You’ve used this month’s ${FREE_TUNES_PER_MONTH} free tunes. They come back on ${formatTuneResetDate(now)}.`,
+      text: `You’ve used this month’s ${FREE_TUNES_PER_MONTH} free tunes. More arrive on ${formatTuneResetDate(now)}.`,
     };
   }
   if (reason === "import") {
@@ -35,7 +35,7 @@ export function PaywallIntro() {
         color="accent-text"
         text="Pro"
         tickCount={17}
-        tickIndex={16}
+        tickIndex={11}
         fromTickIndex={0}
       />
     </View>

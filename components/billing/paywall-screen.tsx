@@ -6,12 +6,9 @@ import { useCallback, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { ConnectionNotice } from "@/components/ui/connection-notice";
 import { StackHeader } from "@/components/ui/header";
 import { LegalLinks } from "@/components/ui/legal-links";
-import { LoadingState } from "@/components/ui/loading-state";
 import { navigateBack } from "@/components/ui/navigation";
-import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAdapters } from "@/hooks/use-app";
@@ -25,6 +22,7 @@ import { BenefitsCard } from "./benefits-card";
 import { BillingNotice } from "./billing-notice";
 import { PaywallIntro } from "./paywall-intro";
 import { formatPlanPrice, PlanPicker } from "./plan-picker";
+import { PricesPlaceholder } from "./prices-placeholder";
 import { STORES } from "./stores";
 import { usePlanProducts } from "./use-plan-products";
 
@@ -54,28 +52,6 @@ export function PaywallScreen() {
       action === "purchase" ? billing.purchase(planId) : billing.restore(),
   });
 
-  function renderPlans() {
-    if (!isConnected) return <ConnectionNotice text="Prices appear when you’re back online." />;
-    if (products) {
-      return <PlanPicker products={products} selectedPlanId={planId} onSelect={setPlanId} />;
-    }
-    if (productsQuery.isPending) return <LoadingState text="Getting prices" />;
-    return (
-      <Notice
-        tone="danger"
-        title="Prices didn’t load"
-        text={`Detent Pro isn’t available from ${storeLabel} right now.`}
-      >
-        <Button
-          label="Try again"
-          variant="secondary"
-          size="compact"
-          onPress={() => void productsQuery.refetch()}
-        />
-      </Notice>
-    );
-  }
-
   const footer = (
     <>
       <BillingNotice result={data} error={error} />
@@ -101,7 +77,15 @@ export function PaywallScreen() {
     <Screen header={<StackHeader title="Detent Pro" />} footer={footer}>
       <PaywallIntro />
       <BenefitsCard />
-      {renderPlans()}
+      {products ? (
+        <PlanPicker products={products} selectedPlanId={planId} onSelect={setPlanId} />
+      ) : (
+        <PricesPlaceholder
+          isConnected={isConnected}
+          isLoading={productsQuery.isPending}
+          onRetry={() => void productsQuery.refetch()}
+        />
+      )}
       <View className="-mb-5">
         <Text variant="caption" className="text-center">
           Renews automatically until you cancel. Cancel in {storeLabel} at least a day before it

@@ -1,6 +1,8 @@
 import Trash from "lucide-react-native/icons/trash";
 import { object, string } from "yup";
 
+import { ManageSubscriptionRow } from "@/components/billing/manage-subscription-row";
+import { STORES } from "@/components/billing/stores";
 import { Form, SubmitButton } from "@/components/ui/form/form";
 import { TextField } from "@/components/ui/form/text-field";
 import { StackHeader } from "@/components/ui/header";
@@ -27,8 +29,9 @@ const confirmationFormSchema = object({
 export function DeleteAccountScreen() {
   const services = useApp();
   const { api } = useSession();
-  const { email, isSubscriber } = useUser();
+  const { email, subscriptionStore } = useUser();
   const { showToast } = useToast();
+  const storeLabel = STORES[subscriptionStore ?? services.adapters.storeBilling.storeName].label;
 
   async function submitDeletion() {
     await deleteAccount(api, services);
@@ -55,10 +58,12 @@ export function DeleteAccountScreen() {
         >
           <DeletionSummaryCard />
           <Notice
-            tone={isSubscriber ? "warning" : "info"}
+            tone={subscriptionStore ? "warning" : "info"}
             title="This doesn’t cancel a subscription"
-            text="If you pay for Detent Pro, cancel it in the App Store or Google Play, or you’ll keep being charged."
-          />
+            text={`If you pay for Detent Pro, cancel it in ${storeLabel}, or you’ll keep being charged.`}
+          >
+            {subscriptionStore && <ManageSubscriptionRow storeName={subscriptionStore} />}
+          </Notice>
           <TextField
             name="confirmation"
             label="Type DELETE to confirm"
