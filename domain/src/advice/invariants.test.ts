@@ -137,9 +137,9 @@ it("has a component that resolves to each catalogue damper", () => {
   expect(unresolvedCases.map(({ title }) => title)).toEqual([]);
 });
 
-describe.each(DAMPER_CASES)("$title", ({ component, seed }) => {
+describe.each(DAMPER_CASES)("$title", ({ component, damper, seed }) => {
   const bike = buildCatalogBike(component);
-  const end = component.kind;
+  const end = damper.kind;
 
   it("gets only safe changes from the rules, for every symptom", async () => {
     const property = fc.asyncProperty(

@@ -46,6 +46,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
       "refusesSofterSpring",
       "springReduced",
       "givesWay",
+      "sinks",
       "highPreload",
       "repeatedHits",
       "packing",

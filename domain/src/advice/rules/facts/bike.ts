@@ -12,14 +12,17 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "braking",
     phrases: compilePhrases([
-      /brak(e|es|ing)\b(?! bumps)|steep(?!\w* (\w+ )?climb)|chute|roll ?(in|down)s?\b|switchback|hairpin|rock roll/,
+      /brak(e|es|ing)\b(?! bumps)|steep(?!\w* (\w+ )?climb)|chute|roll ?(in|down)s?\b|switchback/,
+      /hairpin|rock roll/,
       /scrub\w* (off )?speed|slow(ing)? down (for|into)|point it down|off a step/,
     ]),
   },
   {
     id: "cornering",
     phrases: compilePhrases([
-      /berm|corner|(in|into|through|flat|tight|the|mid) turns?\b|g outs?\b|compressions|(a|every|each|big) compression\b|rollers|pump ?track|pumping\b(?! (it|up))|flow trail|jump face/,
+      /berm|corner|(in|into|through|flat|tight|the|mid) turns?\b|g outs?\b|compressions/,
+      /(a|every|each|big) compression\b|rollers|pump ?track|pumping\b(?! (it|up))|flow trail/,
+      /jump face/,
       /body (movement|weight|input)|weight shift|(shift|mov)\w* (my weight|around on)|rider input/,
     ]),
   },
@@ -28,8 +31,9 @@ export const BIKE_FACTS: readonly Fact[] = [
     phrases: compilePhrases([
       /pedalling|i pedal|pedal stroke|climb|uphill|sprint|out of the saddle|cranking|tarmac/,
       /(each|every) (stroke|turn of)|spin\w* (up|along)|seated|on the road/,
-      /(stomp|stamp|push|mash|stand)\w* (on )?the pedals|(stomp|stamp)\w* on it|granny gear|honking|power down|accelerat/,
-      /(each|every) (pedal|rev|crank)|cadence|under (power|load)|hills?\b/,
+      /(stomp|stamp|push|mash|stand)\w* (on )?the pedals|(stomp|stamp)\w* on it|granny gear/,
+      /honking|power down|accelerat/,
+      /(each|every) (pedal|rev|crank)|cadence|stood up|under (power|load)|hills?\b/,
     ]),
   },
   {
@@ -42,8 +46,11 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "recentOnset",
     phrases: compilePhrases([
-      /sudden|started|lately|recently(?! (servic|rebuil|bought|got|fitted))|any ?more|(?<!(im|get|getting|not) )used to|keeps (dropping|getting)|out of nowhere|(last|past) (few|couple)/,
-      /(has|its|have) (gone|got (really|so|much|\w+er\b)|gotten|become|turned)|new this|was (fine|great|perfect) (until|last|before|yesterday)/,
+      /sudden|started|lately|recently(?! (servic|rebuil|bought|got|fitted))|any ?more/,
+      /(?<!(im|get|getting|not) )used to|keeps (dropping|getting)|out of nowhere/,
+      /(last|past) (few|couple)/,
+      /(has|its|have) (gone|got (really|so|much|\w+er\b)|gotten|become|turned)|new this/,
+      /was (fine|great|perfect) (until|last|before|yesterday)/,
     ]),
   },
   {
@@ -56,8 +63,11 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "ridingChanged",
     phrases: compilePhrases([
-      /(started|been|now|im) (\w+ )?(rid|hitt|do|go|gett|jump|rac)ing|(got|gotten) (faster|quicker|braver|heavier|lighter)/,
-      /(gained|put on|lost|shed) ~ (weight|kg|lb|kilo|pounds|stone)|moved to|new (trails|bike|fork|shock)|bike ?park|alps/,
+      /(started|been|now|im) (\w+ )?(rid|hitt|jump|rac)ing/,
+      /(doing|going|getting) (bigger|faster|quicker|more)/,
+      /(got|gotten) (faster|quicker|braver|heavier|lighter)/,
+      /(gained|put on|lost|shed) ~ (weight|kg|lb|kilo|pounds|stone)|moved to/,
+      /new (trails|bike|fork|shock)|bike ?park|alps/,
     ]),
   },
   {
@@ -67,10 +77,13 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "serviceOverdue",
     phrases: compilePhrases([
-      /(never|not) (been |had (a |it |them )?)?servic|no service|overdue|years? (since|without) ~ service/,
+      /(never|not) (been |had (a |it |them )?)?servic|no service|overdue/,
+      /years? (since|without) ~ service/,
       /([4-9]|1\d|four|five|six|seven|eight|ten) (yr|year)s? old (?!(son|daughter|kid|boy|girl|lad|is|has|not|and)\b)/,
-      /never (been )?(opened|rebuilt|apart)|never ~ (oil|seals) (done|changed)|original (oil|seals)|last servic ~ (years|yrs)/,
-      /(years|yrs|seasons|ages) ~ (no|without a) service|(\d{3}|hundreds of) (hours|hrs)|unserviced/,
+      /never (been )?(opened|rebuilt|apart)|never ~ (oil|seals) (done|changed)/,
+      /original (oil|seals)|last servic ~ (years|yrs)/,
+      /(years|yrs|seasons|ages) ~ (no|without a) service|(\d{3}|hundreds of) (hours|hrs)/,
+      /unserviced/,
     ]),
   },
   {

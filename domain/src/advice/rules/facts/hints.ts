@@ -7,7 +7,8 @@ export const HINT_FACTS: readonly Fact[] = [
     id: "rises",
     phrases: compilePhrases([
       /launch|spit|spat|shoot|throw|threw|fling|flung|flick|flip|fire|toss|chuck|pitch|boot|punt/,
-      /springs? (up|me|back)|pops? (up|me)|push\w* (back|me)|recoil|unloads|lurch|leap|lift|airborne/,
+      /springs? (up|me|back)|pops? (up|me)|push\w* (back|me)|recoil|unloads|lurch|leap|lift/,
+      /airborne/,
       /hops?\b|hopping|jumps (up|off|about|around)|leav\w* the ground|sends? me/,
       /spring(s|ing)\b|kick|stands? ~ up|upright|pings? me|bounc/,
     ]),
@@ -15,19 +16,27 @@ export const HINT_FACTS: readonly Fact[] = [
   {
     id: "oscillates",
     phrases: compilePhrases([
-      /rock(s|ing) (with|back|as|when)|rocking|wobbl|up and down|nod|unsettl|see ?saw|porpois|pitches|uncontroll|puls|cycling|yo ?yo/,
-      /(keeps?|always|constantly) mov|moves? (a lot|loads|about|around|with|so much|too much)|active|lively|floaty|wild/,
+      /rock(s|ing) (with|back|as|when)|rocking|wobbl|up and down|nod|unsettl|see ?saw|porpois/,
+      /pitches|uncontroll|puls|cycling|yo ?yo/,
+      /(keeps?|always|constantly) mov|moves? (a lot|loads|about|around|with|so much|too much)/,
+      /active|lively|floaty|wild/,
       /in and out|back and forth|busy|restless|hyper|jiggl|wav(es|y)/,
-      /(bike|it) rocks|(calm|settle) down|to settle|ride it out|hobby ?horse|seasick|undulat|mov\w* (constantly|all the time)/,
+      /(bike|it) rocks|(calm|settle) down|to settle|ride it out|hobby ?horse|seasick|undulat/,
+      /mov\w* (constantly|all the time)/,
     ]),
   },
   {
     id: "sinks",
     phrases: compilePhrases([
-      /(?<!only )sink|(?<!(a|the|every|each|in|of) )dip|squash|squeez|crush|flatten|buri|bury|slump|droop|sags(?! (is|right|fine|ok|spot))|deep(?! (hit|compression))|(?<!too )low\b(?! speed)|slack/,
-      /all the way (in|down)|right (in|down)\b|compress(es|ing|ed)|blows?\b(?! off)|weak|vague|flopp/,
-      /tuck|duck|plung|plummet|swallow|bow(s|ing)\b|kneel|(is|its|sits|almost|nearly|practically) on the ground|by my (knees|ankles)|keeps going|nothing there|(in|to) the middle/,
-      /runs? away|falls? away|dumps?\b|too low|lower\b(?! leg)|sat (down|back|in)|sits (in|back|down)|soft(er|ly)/,
+      /(?<!only )sink|(?<!(a|the|every|each|in|of) )dip|squash|squeez|crush|flatten|buri|bury/,
+      /slump|droop|sags(?! (is|right|fine|ok|spot))|deep(?! (hit|compression))/,
+      /low\b(?! (speed|pressure|psi|end))|slack/,
+      /all the way (in|down)|right (in|down)\b|compress(es|ing|ed)|weak|flopp/,
+      /tuck|duck|plung|plummet|swallow|bow(s|ing)\b|kneel/,
+      /(is|its|sits|almost|nearly|practically) on the ground|by my (knees|ankles)|keeps going/,
+      /nothing there/,
+      /runs? away|falls? away|dumps?\b|lower\b(?! (leg|pressure|psi|the|back))|sat (down|back|in)/,
+      /sits (in|back|down)/,
     ]),
   },
   {
@@ -43,16 +52,20 @@ export const HINT_FACTS: readonly Fact[] = [
       /wood|rigid|solid|stiff|firm\b|hard\b|lock(s|ed|ing)|tight|rattl|shak|bumpy|feedback|comfort/,
       /(not|barely|hardly|never) (\w+ ){0,2}(mov|budg|compress|react|do (anything|much)|take the (edge|sting))/,
       /sore|ach(e|es|ing)\b|hurt|pain|numb|fatigu|tiring/,
-      /(barely|hardly) (\w+ )?(twitch|work|does|flinch|shift|dent)|rough\b(?! (stuff|section|ground|trail))/,
-      /not get ~ to (do|move|work|compress)|like (riding )?an? (\w+ )?(gate|girder|pole|bar|beam|log|rock|bmx|road bike|cart|trolley)/,
+      /(barely|hardly) (\w+ )?(twitch|work|does|flinch|shift|dent)/,
+      /rough\b(?! (stuff|section|ground|trail))/,
+      /not get ~ to (do|move|work|compress)/,
+      /like (riding )?an? (\w+ )?(gate|girder|pole|bar|beam|log|rock|bmx|road bike|cart|trolley)/,
       /fights?\b|unyield|reluctant|stubborn|jarr|abus|brutal|worn out|exhaust/,
     ]),
   },
   {
     id: "strokeEnd",
     phrases: compilePhrases([
-      /(the|its) (end|limit|stop)\b(?! of (a|the) (ride|run|day|trail))|land(s|ed|ing)?\b|drops\b|reserve/,
-      /bump(er| ?stop)|the (stops|bottom|crown)\b(?! of| bracket)|anything big|(big|bigger|heavy) (one|compression|send)|gap jump|huck|send(s|ing)? it|g outs?/,
+      /(the|its) (end|limit|stop)\b(?! of (a|the) (ride|run|day|trail))|land(s|ed|ing)?\b|drops\b/,
+      /reserve/,
+      /bump(er| ?stop)|the (stops|bottom|crown)\b(?! of| bracket)|anything big/,
+      /(big|bigger|heavy) (one|compression|send)|gap jump|huck|send(s|ing)? it|g outs?/,
     ]),
   },
   {
@@ -64,28 +77,35 @@ export const HINT_FACTS: readonly Fact[] = [
   {
     id: "lags",
     phrases: compilePhrases([
-      /slow(er|ly)?\b(?! (speed|tech|corner|down|it|steep|stuff|rock|climb))|lag|delay|late\b|slug|(takes?|took) (ages|forever|a (second|while|week)|its time)|hangs?\b/,
-      /(a|two|three|\d|full|couple of) (second|sec)s?\b|honey|glue|custard|porridge|tar\b|thick\b|turtle|tortoise|asleep|sleepy|never quite/,
+      /slow(er|ly)?\b(?! (speed|tech|corner|down|it|steep|stuff|rock|climb))|lag|delay|late\b|slug/,
+      /(takes?|took) (ages|forever|a (second|while|week)|its time)|hangs?\b/,
+      /(a|two|three|\d|full|couple of) (second|sec)s?\b|honey|glue|custard|porridge|tar\b|thick\b/,
+      /turtle|tortoise|asleep|sleepy|never quite/,
     ]),
   },
   {
     id: "quick",
     phrases: compilePhrases([
-      /(too|so|really|lot|much|way|bit) (quick|fast)|(quick|fast)er than|snappy|instantly|violent|eager|like a (shot|rocket|spring)/,
-      /mouse ?trap|snaps?\b|whip|rabbit|hare\b|lightning|aggressive|savage|fierce|hyper|pingy|too (keen|much)/,
+      /(too|so|really|lot|much|way|bit) (quick|fast)|(quick|fast)er than|snappy|instantly|violent/,
+      /eager|like a (shot|rocket|spring)/,
+      /mouse ?trap|snaps?\b|whip|rabbit|hare\b|lightning|aggressive|savage|fierce|hyper|pingy/,
+      /too (keen|much)/,
     ]),
   },
   {
     id: "stalls",
     phrases: compilePhrases([
-      /caught|catch|snag|hook|stall|bog|drag|trips?\b|stumbl|stops dead|(los|kill|rob|scrub) ~ (speed|momentum)/,
+      /caught|catch|snag|hook|stall|bog|drag|trips?\b|stumbl|stops dead/,
+      /(los|kill|rob|scrub) ~ (speed|momentum)/,
     ]),
   },
   {
     id: "unpleasant",
     phrases: compilePhrases([
-      /horrible|awful|terrible|rubbish|garbage|crap|shit|sucks|dreadful|nasty|poor|bad\b|struggl|hates?\b|nightmare|sketchy|wrong/,
-      /scar(y|es|ed)|terrif|hairy|unnerv|dodgy|handful|pig\b|hopeless|useless|nearly (crash|died|went|binn)|almost (crash|went)|lethal/,
+      /horrible|awful|terrible|rubbish|garbage|crap|shit|sucks|dreadful|nasty|poor|bad\b|struggl/,
+      /hates?\b|nightmare|sketchy|wrong/,
+      /scar(y|es|ed)|terrif|hairy|unnerv|dodgy|handful|pig\b|hopeless|useless/,
+      /nearly (crash|died|went|binn)|almost (crash|went)|lethal/,
       /(not in|out of|no) control|annoying|unstable|unpredictable/,
     ]),
   },
@@ -107,33 +127,39 @@ export const HINT_FACTS: readonly Fact[] = [
   {
     id: "remainder",
     phrases: compilePhrases([
-      /spare|left over|leftover|shy\b|short\b|gap\b|only (ever )?(get|see|us|go|reach|mov)|never (been|gets?|goes|gone|seen|reach)/,
+      /spare|left over|leftover|shy\b|short\b|gap\b|only (ever )?(get|see|us|go|reach|mov)/,
+      /never (been|gets?|goes|gone|seen|reach)/,
     ]),
   },
   {
     id: "exhausted",
     phrases: compilePhrases([
-      /it all|all (of )?(it|the(?! time)|its|my)|whole|the lot|gone\b|used up|no \w+ left|(?<!the )runs? out/,
+      /it all|all (of )?(it|the(?! time)|its|my)|whole|the lot|gone\b|used up|no \w+ left/,
+      /(?<!the )runs? out/,
       /everything|straight (to|through)|on the (stops|bumper)|maxe?[sd]|every (last )?(mm|bit)/,
     ]),
   },
   {
     id: "gentleRiding",
     phrases: compilePhrases([
-      /just (riding|rolling|cruising|pedalling) (along|about|around)|car ?park|parking lot|driveway|canal|tow ?path|(bike|cycle) path/,
-      /(easy|tame|gentle|blue|green|flat|smooth) (trail|run|loop|stuff|ground|single ?track)|not even (jump|ride hard|try)|kerb|curb/,
+      /just (riding|rolling|cruising|pedalling) (along|about|around)|car ?park|parking lot/,
+      /driveway|canal|tow ?path|(bike|cycle) path/,
+      /(easy|tame|gentle|blue|green|flat|smooth) (trail|run|loop|stuff|ground|single ?track)/,
+      /not even (jump|ride hard|try)|kerb|curb/,
     ]),
   },
   {
     id: "excess",
     phrases: compilePhrases([
-      /(way|far|much|bit) too|too (much|far|easily|active)|all the time|constantly|always|everywhere|loads/,
+      /(way|far|much|bit) too|too (much|far|easily|active)|all the time|constantly|always/,
+      /everywhere|loads/,
     ]),
   },
   {
     id: "bumps",
     phrases: compilePhrases([
-      /bump(?!er)|root|rock(s|y)?\b|hits?\b|dips?\b|rough|hole|compressions\b|whoop|edge|stone|kerb|curb|steps?\b/,
+      /bump(?!er)|root|rock(s|y)?\b|hits?\b|dips?\b|rough|hole|compressions\b|whoop|edge|stone/,
+      /kerb|curb|steps?\b/,
     ]),
   },
 ];

@@ -6,8 +6,10 @@ export const SETTING_FACTS: readonly Fact[] = [
   {
     id: "softSpringLikely",
     phrases: compilePhrases([
-      /(big|heavy|heavier|larger) (lad|guy|bloke|rider|unit|fella|girl)|clydesdale|im (heavy|big)\b/,
-      /(on|off) (\w+ ){0,2}(kerb|curb|speed bump|(small|tiny|little|smallest) (drop|jump|hit|bump))|mellow/,
+      /(big|heavy|heavier|larger) (lad|guy|bloke|rider|unit|fella|girl)|clydesdale/,
+      /im (heavy|big)\b/,
+      /(on|off) (\w+ ){0,2}(kerb|curb|speed bump|(small|tiny|little|smallest) (drop|jump|hit|bump))/,
+      /mellow/,
       /not (checked|pumped|had a pump|touched|set) ~ (pressure|air|months|ages|while|since)/,
       /im (about |nearly )?(1[0-6]\d (kg|kilo)|(2[3-9]|3\d)\d (lb|pound))/,
       /loaded (up|with)|\d+ (kg|lbs?) (extra|more)|extra (weight|\d+ (kg|lb))|panniers/,
@@ -18,16 +20,19 @@ export const SETTING_FACTS: readonly Fact[] = [
     id: "firmSpringLikely",
     phrases: compilePhrases([
       /(light|lighter|small|lightweight) (rider|lad|guy|girl)|featherweight|im (light|tiny)\b/,
-      /daughter|son\b|^kids?\b(?! seat)|previous owner|second ?hand|(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b/,
-      /(hes|shes|owner|guy|mate) ~ heavier|borrowed|im (only )?[45]\d (kg|kilo)/,
+      /daughter|son\b|^kids?\b(?! seat)|previous owner|second ?hand/,
+      /(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b/,
+      /(hes|shes|owner|guy|mate) ~ heavier|borrowed|im (only )?([45]\d (kg|kilo)|[6-9] ~ stone)/,
       /(is|shes|hes|weighs?|only|at) (about |only )?([2-5]\d (kg|kilo)|([6-9]\d|1[0-2]\d) (lb|pound))/,
-      /(off|from|for) (a|an|some|my) ~ (bigger|heavier|larger)|my (\d+ (year|yr) old|kids?|boy|lad|girl)\b(?! (seat|on|in|fork|shock|bike))/,
+      /(off|from|for) (a|an|some|my) ~ (bigger|heavier|larger)/,
+      /my (\d+ (year|yr) old|kids?|boy|lad|girl)\b(?! (seat|on|in|fork|shock|bike))/,
     ]),
   },
   {
     id: "needsComfort",
     phrases: compilePhrases([
-      /(love|like|keep|happy with) ~ (plush|supple|soft|feel)|(great|perfect|fine) (otherwise|everywhere)|otherwise (great|perfect|fine)/,
+      /(love|like|keep|happy with) ~ (plush|supple|soft|feel)/,
+      /(great|perfect|fine) (otherwise|everywhere)|otherwise (great|perfect|fine)/,
     ]),
   },
   {
@@ -49,7 +54,8 @@ export const SETTING_FACTS: readonly Fact[] = [
     phrases: compilePhrases([
       /(let|took|tak) ~ (air|psi) out(?! (of )?(the |my )?tyre)/,
       /(dropp(ed|ing)|lower(ed|ing)?|reduc(ed|ing)|less) (the |\d+ )?(pressure|psi|air)/,
-      /(tried|went|gone|dropped) ~ (softer|plusher)|the softer i (go|run|make)/,
+      /(tried|went|gone|dropped) ~ (softer|plusher)/,
+      /(went|gone|dropped|took) (it )?down (to |by )?\d+|the softer i (go|run|make)/,
       /(too little|not enough) (air|pressure)/,
       /(under|below|less than) ~ (recommend|chart|sticker|table|suggest)/,
     ]),
@@ -57,7 +63,8 @@ export const SETTING_FACTS: readonly Fact[] = [
   {
     id: "springRaised",
     phrases: compilePhrases([
-      /(added|upped|raised|increased) ~ (air|pressure|psi)|put ~ ((more|extra) (air|pressure|psi)|psi more)/,
+      /(added|upped|raised|increased) ~ (air|pressure|psi)/,
+      /put ~ ((more|extra) (air|pressure|psi)|psi more)/,
       /(fitted|went|swapped) ~ (heavier|stiffer|firmer) (spring|coil)/,
       /(so much|loads of|high|extra) (air|pressure)|pumped (it|them|both|the fork|the shock) up/,
       /over ?(did|done|inflat|pump)|too much (air|pressure)/,
@@ -69,7 +76,8 @@ export const SETTING_FACTS: readonly Fact[] = [
     id: "fewSpacers",
     phrases: compilePhrases([
       /(took|pulled|removed|taken) ~ spacer|(no|zero|0) (volume )?spacer/,
-      /(no|not enough|more|lacks?) (end stroke )?(ramp|progress)|linear|(big|large|high volume) (air )?can/,
+      /(no|not enough|more|lacks?) (end stroke )?(ramp|progress)|linear/,
+      /(big|large|high volume) (air )?can/,
     ]),
   },
   {
@@ -93,17 +101,21 @@ export const SETTING_FACTS: readonly Fact[] = [
   {
     id: "reboundSlow",
     phrases: compilePhrases([
-      /rebound ~ (slow|dial in$|closed|(wound|right|fully|all the way) (in|on)\b|maxed)|(the|full) (tortoise|turtle)/,
+      /rebound ~ (slow|dial in$|closed|(wound|right|fully|all the way) (in|on)\b|maxed)/,
+      /(the|full) (tortoise|turtle)/,
       /(slowed|closed|slow) (down )?(the |my )?rebound(?!.* still)/,
-      /(run|set|running) ~ (everything|it|both) (really |fully )?slow|(added|more|lots of|loads of) rebound damping(?!.* still)/,
+      /(run|set|running) ~ (everything|it|both) (really |fully )?slow/,
+      /(added|more|lots of|loads of) rebound damping(?!.* still)/,
       /too much rebound damping/,
     ]),
   },
   {
     id: "reboundFast",
     phrases: compilePhrases([
-      /rebound ~ (fast\b|open|(wound|right|fully|all the way) (out|off))|(the|full) (rabbit|hare|jackalope)/,
-      /(sped|sped up|speeded|opened|backed|fast) (the |my )?rebound(?!.* still)|damping ~ (wound|backed|turned) (right )?off/,
+      /rebound ~ (fast\b|open|(wound|right|fully|all the way) (out|off))/,
+      /(the|full) (rabbit|hare|jackalope)/,
+      /(sped|sped up|speeded|opened|backed|fast) (the |my )?rebound(?!.* still)/,
+      /damping ~ (wound|backed|turned) (right )?off/,
     ]),
   },
   {
@@ -116,7 +128,8 @@ export const SETTING_FACTS: readonly Fact[] = [
       /compression ~ (closed|cranked|maxed|(wound|right|fully|all the way) (in|on|up)\b)/,
       /(closed|cranked|added|wound (in|on)) ~ compression/,
       /(lots|loads|tons|plenty) of compression/,
-      /over ?damped|(lever|switch) ~ (on|in) (the )?(firm|climb|pedal|middle)|in (firm|climb|pedal) mode/,
+      /over ?damped|(lever|switch) ~ (on|in) (the )?(firm|climb|pedal|middle)/,
+      /in (firm|climb|pedal) mode/,
     ]),
   },
 ];

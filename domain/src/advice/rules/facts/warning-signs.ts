@@ -6,22 +6,27 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
   {
     id: "residue",
     phrases: compilePhrases([
-      /(?<!the |like a )wet\b(?! (root|rock|day|trail|weather|ride|leaves|mud))|damp\b|moist|greas(y|e)\b/,
-      /dribbl|drip\w*\b|trickl|seep|sweat|streak|smear|residue|muck|slim[ey]|slick|stain|mess\b|rings? of/,
+      /(?<!the |like a )wet\b(?! (root|rock|day|trail|weather|ride|leaves|mud))|damp\b|moist/,
+      /greas(y|e)\b/,
+      /dribbl|drip\w*\b|trickl|seep|sweat|streak|smear|residue|muck|slim[ey]|slick|stain|mess\b/,
+      /rings? of/,
       /shiny|glisten|sheen|(dust|dirt) (stuck|stick\w*|cling\w*)|tide ?mark|marks\b/,
     ]),
   },
   {
     id: "slidingPart",
     phrases: compilePhrases([
-      /(?<!my )legs?\b|stanchion|shaft|lowers|(air|the) (can|sleeve)\b|(shock|damper) body|tubes?\b/,
-      /top cap|(a?round|from|under|at) the (\w+ )?dial|caliper|rotor|disc\b|axle|(fork|shock) (is|was|gets) (all|always|covered)/,
+      /(?<!my )legs?\b|stanchion|shaft|lowers|(air|the) (can|sleeve)\b|(shock|damper) body/,
+      /tubes?\b/,
+      /top cap|(a?round|from|under|at) the (\w+ )?dial|caliper|rotor|disc\b|axle/,
+      /(fork|shock) (is|was|gets) (all|always|covered)/,
     ]),
   },
   {
     id: "control",
     phrases: compilePhrases([
-      /dial\b|lockout|lever\b|switch\b|remote|rebound|compression\b|damp(er|ing)|clicks|(un)?locked|(firm|climb|pedal) mode/,
+      /dial\b|lockout|lever\b|switch\b|remote|rebound|compression\b|damp(er|ing)|clicks/,
+      /(un)?locked|(firm|climb|pedal) mode/,
       /no (rebound|damping)\b(?! dial)/,
       /not turn the/,
     ]),
@@ -30,40 +35,52 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
   {
     id: "noEffect",
     phrases: compilePhrases([
-      /(no|zero|any|not make a) (\w+ )?(difference|effect|change)|not (tell|notice)|nothing (happens|changes)/,
-      /(which|where|what|how)ever|regardless|no matter|either (way|position|direction)|both (ways|directions)/,
-      /(feels?|exactly|stays?|is|at|just) the same|useless|pointless|packed (in|up)|given up|not engag/,
-      /not (do|feel) (anything|a thing|owt)|(does|do|did) nothing|min to max|end to end|comes and goes|intermittent|inconsistent/,
+      /(no|zero|any|not make a) (\w+ )?(difference|effect|change)|not (tell|notice)/,
+      /nothing (happens|changes)/,
+      /(which|where|what|how)ever|regardless|no matter|either (way|position|direction)/,
+      /both (ways|directions)/,
+      /(feels?|exactly|stays?|is|at|just) the same|useless|pointless|packed (in|up)|given up/,
+      /not engag/,
+      /not (do|feel) (anything|a thing|owt)|(does|do|did) nothing|min to max|end to end/,
+      /comes and goes|intermittent|inconsistent/,
       /no (rebound|damping|compression)\b(?! dial)|(stopped|quit|no longer) work|died|has gone$/,
-      /stays? (open|locked|active|on|firm)|flops?|jammed|not (turn|click|budge|lock)|spins\b(?! out)/,
+      /stays? (open|locked|active|on|firm)|flops?|jammed|not (turn|click|budge|lock)/,
+      /spins\b(?! out)/,
     ]),
   },
   {
     id: "airMentioned",
     phrases: compilePhrases([
-      /(?<!the )air\b|psi|pressure|(?<!arm )pump(ed)?\b(?! track)|top\w* (it |them )?(up|off)|gauge|sag ~ (grow|increas|creep|more)|inflat/,
+      /(?<!the )air\b|psi|pressure|(?<!arm )pump(ed)?\b(?! track)|top\w* (it |them )?(up|off)/,
+      /gauge|sag ~ (grow|increas|creep|more)|inflat/,
       /not get (the )?air/,
     ]),
   },
   {
     id: "timeElapsed",
     phrases: compilePhrases([
-      /(every|each) (single |other |few |couple of )?(days?|morning|week(end)?|time i (get|go|ride|check|take))\b|every time$/,
-      /next (day|morning|week|ride|time)|overnight|between rides|(before|after) (every|each) ride|daily|weekly/,
-      /(in|within|after|lasts|lasted) (a few|a couple of|an?|one|two|three|five|ten|\d+) (min|hour|day|week|ride|run\b|lap)|(through|during) the (day|ride)/,
-      /stay in\b(?! (the|its))|creep\w* (up|down)|(needs|wants) (another|topping)|by (the time|lunch|\w+day)/,
+      /(every|each) (single |other |few |couple of )?(days?|morning|week(end)?|time i (get|go|ride|check|take))\b/,
+      /every time$/,
+      /next (day|morning|week|ride|time)|overnight|between rides|(before|after) (every|each) ride/,
+      /daily|weekly/,
+      /(in|within|after|lasts|lasted) (a few|a couple of|an?|one|two|three|five|ten|\d+) (min|hour|day|week|ride|run\b|lap)/,
+      /(through|during) the (day|ride)/,
+      /stay in\b(?! (the|its))|creep\w* (up|down)|(needs|wants) (another|topping)/,
+      /by (the time|lunch|\w+day)/,
     ]),
   },
   {
     id: "joint",
     phrases: compilePhrases([
-      /lowers|link(age)?\b|swing ?arm|rear triangle|mounts?\b|hardware|steerer|head ?tube|stem\b|cups|fork legs?|dropout/,
+      /lowers|link(age)?\b|swing ?arm|rear triangle|mounts?\b|hardware|steerer|head ?tube|stem\b/,
+      /cups|fork legs?|dropout/,
     ]),
   },
   {
     id: "movement",
     phrases: compilePhrases([
-      /(hardly |barely |not )?mov(e|es|ing|ement)\b|wiggl|rock(s|ing)\b|wobbl|shift|loose|play\b|flex|gap\b|tight|stiff|rub/,
+      /(hardly |barely |not )?mov(e|es|ing|ement)\b|wiggl|rock(s|ing)\b|wobbl|shift|loose|play\b/,
+      /flex|gap\b|tight|stiff|rub/,
     ]),
   },
   {
@@ -78,8 +95,10 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
     id: "unloaded",
     phrases: compilePhrases([
       /(in|on) the (garage|shed|stand|rack)|parked|at rest|unweighted|unloaded|(own|no) weight/,
-      /(nobody|no one|without me) on|off the bike|(get|got|step\w*|hop\w*) off\b|lean\w* (on|against)/,
-      /(pull|yank|tug|stretch)\w* (it|them|on|the (wheel|fork|lowers|shock))\b|by hand|looks\b(?! like)|(by|on) (itself|its own)/,
+      /(nobody|no one|without me) on|off the bike|(get|got|step\w*|hop\w*) off\b/,
+      /lean\w* (on|against)/,
+      /(pull|yank|tug|stretch)\w* (it|them|on|the (wheel|fork|lowers|shock))\b|by hand/,
+      /looks\b(?! like)|(by|on) (itself|its own)/,
     ]),
   },
   {

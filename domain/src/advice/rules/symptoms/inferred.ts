@@ -38,6 +38,7 @@ export const INFERRED_SYMPTOMS: readonly { facts: readonly FactId[]; id: Symptom
   { facts: ["movement", "pedaling"], id: "pedalBob" },
   { facts: ["manySpacers", "resists"], id: "unusedTravel" },
   { facts: ["springRaised", "resists"], id: "tooFirm" },
+  { facts: ["compressionClosed", "resists"], id: "tooFirm" },
   { facts: ["compressionClosed", "unpleasant"], id: "tooFirm" },
   { facts: ["springReduced", "sinks"], id: "tooSoft" },
   { facts: ["springReduced", "unpleasant"], id: "tooSoft" },

@@ -5,7 +5,7 @@ import { CORRECT_DEEP_SAG } from "./shared-candidates.ts";
 export const PEDAL_BOB: Symptom = {
   id: "pedalBob",
   phrases: compilePhrases([
-    /bob(s|bing|by|bed)?\b(?! after)|inefficient|pedals (badly|like)/,
+    /bob(s|bing|by|bed)?\b(?! after| (\w+ ){1,3}times)|inefficient|pedals (badly|like)/,
     /(bounc|mov|pump|squat|nod|rock|pogo|up and down) ~ (pedalling|i pedal|pedal stroke|sprint|out of the saddle)/,
     /(bounc|pogo) ~ climb|(pump|mov|go|nod)\w* up and down/,
     /(sap|wast|rob|suck|eat|soak|los[ei]) ~ (power|watts|effort|my energy)/,

@@ -7,7 +7,7 @@ const PRAISE =
 const CLAUSE_BOUNDARY = /\n|,|\b(?:but|and|so|because|then|now|yet|though|just|only|when|until)\b/;
 /** A negator reaches three words ahead, but not past a preposition: "no grip on small bumps". */
 const NEGATION = new RegExp(
-  String.raw`\b(?:${NEGATOR}|rather than|instead of|far from)(?: (?!(?:on|over|in|under|through|after|off)\b)\w+){0,3}(?: or(?: \w+)?){0,3} $`,
+  String.raw`\b(?:${NEGATOR}|rather than|instead of|far from|nowhere near)(?: (?!(?:on|over|in|under|through|after|off)\b)\w+){0,3}(?: or(?: \w+)?){0,3} $`,
 );
 /** Negators that leave the statement true: "won't stop bottoming". */
 const FALSE_NEGATION =

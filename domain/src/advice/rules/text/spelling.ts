@@ -21,7 +21,7 @@ const WORD_VARIANTS: Record<string, string> = {
   rebound: "rebounds rebount lsr hsr",
   compression: "comp lsc hsc",
   damping: "dampening",
-  bottoming: "bottiming bottomning",
+  bottoming: "bottiming bottomning botomming",
   bottoms: "bottems bottums",
   harsh: "harsch",
   stiff: "stif",
@@ -56,7 +56,7 @@ const MIN_OMISSION_WORD_LENGTH = 6;
 
 /** Lists `word` with one letter after the first doubled, swapped with the next, or omitted. */
 function listTypingErrors(word: string): string[] {
-  return [...word].flatMap((letter, index) => {
+  return Array.from(word).flatMap((letter, index) => {
     if (index === 0) return [];
     const prefix = word.slice(0, index);
     const suffix = word.slice(index + 1);
