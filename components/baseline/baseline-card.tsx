@@ -9,9 +9,9 @@ import {
 import { COMPONENT_KIND_LABELS, joinDetails, type Component } from "@detent/domain/records";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Ruler from "lucide-react-native/icons/ruler";
-import { View } from "react-native";
 
 import { ComponentSetupCard } from "@/components/suspension/component-setup-card";
+import { TextColumn } from "@/components/suspension/text-column";
 import { Panel } from "@/components/ui/card";
 import { Metric } from "@/components/ui/metric";
 import { Footnote } from "@/components/ui/notice";
@@ -28,10 +28,10 @@ function SpacerQuestion({ component, setting, onChange }: SpacerQuestionProps) {
   const { adjuster, value } = setting;
   return (
     <Panel className="flex-row flex-wrap items-center justify-center">
-      <View className="min-w-[100px] flex-1">
+      <TextColumn minWidth={90}>
         <Text variant="strong">Spacers fitted?</Text>
         <Text variant="caption">Not sure? Leave it.</Text>
-      </View>
+      </TextColumn>
       <Stepper
         label={`${COMPONENT_KIND_LABELS[component.kind]} spacers fitted`}
         size="compact"

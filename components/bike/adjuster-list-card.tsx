@@ -7,6 +7,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { AdjusterRangeButton } from "@/components/suspension/adjuster-range-button";
+import { TextColumn } from "@/components/suspension/text-column";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CheckboxRow } from "@/components/ui/checkbox-row";
@@ -29,24 +30,24 @@ function AdjusterRow({ option, onChange }: AdjusterRowProps) {
   const { adjuster, isSelected, isRequired } = option;
   const title = formatAdjusterTitle(adjuster);
   return (
-    <View className="flex-row items-center gap-3">
-      {isRequired ? (
-        <View className="flex-1 flex-row items-center gap-3">
-          <Icon icon={Gauge} color="muted" size={24} />
-          <Text variant="strong" className="flex-1">
-            {title}
-          </Text>
-        </View>
-      ) : (
-        <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-1">
+      <TextColumn minWidth={isRequired ? 100 : 130}>
+        {isRequired ? (
+          <View className="flex-row items-center gap-3">
+            <Icon icon={Gauge} color="muted" size={24} />
+            <Text variant="strong" className="flex-1">
+              {title}
+            </Text>
+          </View>
+        ) : (
           <CheckboxRow
             label={title}
             description={isSelected ? undefined : ADJUSTER_ROLE_DETAILS[adjuster.role].explanation}
             isChecked={isSelected}
             onChange={(isChecked) => onChange({ ...option, isSelected: isChecked })}
           />
-        </View>
-      )}
+        )}
+      </TextColumn>
       {isSelected && (
         <AdjusterRangeButton
           label={title}

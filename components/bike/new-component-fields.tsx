@@ -21,7 +21,11 @@ export function NewComponentFields({ name, bikeYear }: ComponentFieldsProps) {
     <>
       <SuspensionFields name={name} bikeYear={bikeYear} />
       {!hasUnknownDamper(readComponentFields(value, bikeYear)) && (
-        <Field name={`${name}.adjusterSnapshot`} label="Knobs and limits">
+        <Field
+          name={`${name}.adjusterSnapshot`}
+          label="Knobs and limits"
+          hint="An estimate is fine to start with. Tap a range to count or correct it, now or later."
+        >
           <AdjusterListCard name={name} bikeYear={bikeYear} />
         </Field>
       )}

@@ -16,6 +16,7 @@ import { View } from "react-native";
 import { AdjusterDial } from "@/components/suspension/adjuster-dial";
 import { AdjusterRangeButton } from "@/components/suspension/adjuster-range-button";
 import { SettingMetric } from "@/components/suspension/setting-metric";
+import { TextColumn } from "@/components/suspension/text-column";
 import { Panel } from "@/components/ui/card";
 import { Footnote } from "@/components/ui/notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -81,11 +82,11 @@ export function SettingPanel({ name, component }: SettingPanelProps) {
 
   return (
     <Panel>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <TextColumn minWidth={100}>
           <Text variant="strong">{title}</Text>
           <Text variant="caption">{ADJUSTER_ROLE_DETAILS[adjuster.role].explanation}</Text>
-        </View>
+        </TextColumn>
         <AdjusterRangeButton
           label={label}
           adjuster={adjuster}

@@ -1,4 +1,4 @@
-import { formatAdjusterRange, isCountableAdjuster } from "@detent/domain/bikes";
+import { formatAdjusterRange } from "@detent/domain/bikes";
 import type { Adjuster } from "@detent/domain/records";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
@@ -27,7 +27,7 @@ export function AdjusterRangeButton({ label, adjuster, onChange }: AdjusterRange
         role="button"
         aria-label={`${label} range, ${adjuster.isEstimate ? "estimated " : ""}${rangeText}`}
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-11 max-w-[50%] flex-row items-center gap-2 active:opacity-70"
+        className="ml-auto min-h-11 max-w-full flex-row items-center gap-2 active:opacity-70"
       >
         <View className="shrink">
           <Text variant="label" className="text-right">
@@ -35,7 +35,7 @@ export function AdjusterRangeButton({ label, adjuster, onChange }: AdjusterRange
           </Text>
           {adjuster.isEstimate && (
             <Text variant="caption" color="warning" className="text-right">
-              {isCountableAdjuster(adjuster) ? "Estimate: count it" : "Estimate"}
+              Estimate
             </Text>
           )}
         </View>

@@ -32,6 +32,7 @@ import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/use-records";
 
 import { AdjusterDial, getAdjusterColor } from "./adjuster-dial";
+import { TextColumn } from "./text-column";
 
 const ILLUSTRATION_SIZE = 88;
 const UNIT_ICONS: Partial<Record<Adjuster["unit"], LucideIcon>> = {
@@ -78,7 +79,7 @@ export function AdjustmentPanel({ adjustment, isAtLimit = false }: AdjustmentPan
     <Panel>
       <View className="flex-row flex-wrap items-center gap-3">
         <AdjustmentIllustration {...adjustment} />
-        <View className="min-w-[120px] flex-1 items-start">
+        <TextColumn minWidth={120}>
           <Text variant="strong">{title}</Text>
           <View
             accessible
@@ -101,11 +102,11 @@ export function AdjustmentPanel({ adjustment, isAtLimit = false }: AdjustmentPan
             </Text>
           </View>
           {isAtLimit && (
-            <View className="mt-1.5">
+            <View className="mt-1.5 self-start">
               <Badge label="At limit" tone="warning" />
             </View>
           )}
-        </View>
+        </TextColumn>
       </View>
       {adjuster.location ? <Text variant="caption">{adjuster.location}</Text> : null}
       {safetyWarning ? (

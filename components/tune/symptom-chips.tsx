@@ -1,11 +1,13 @@
 import type { TuneEnd } from "@detent/domain/records";
 import { listSymptomLabels } from "@detent/domain/symptoms";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 
-const COLLAPSED_CHIP_COUNT = 7;
+/** A short window shows fewer chips, so that the form's button stays in view. */
+const COLLAPSED_CHIP_COUNTS = { regular: 7, short: 4 };
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface SymptomChipsProps {
   end: TuneEnd;
@@ -16,7 +18,9 @@ interface SymptomChipsProps {
 
 export function SymptomChips({ end, selectedLabel, onChange }: SymptomChipsProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const labels = listSymptomLabels(end).slice(0, isExpanded ? undefined : COLLAPSED_CHIP_COUNT);
+  const isWindowShort = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const collapsedCount = COLLAPSED_CHIP_COUNTS[isWindowShort ? "short" : "regular"];
+  const labels = listSymptomLabels(end).slice(0, isExpanded ? undefined : collapsedCount);
   // The selection is sent with the request, so it never leaves the screen.
   if (selectedLabel !== null && !labels.includes(selectedLabel)) labels.push(selectedLabel);
 
