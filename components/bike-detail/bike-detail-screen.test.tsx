@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
+import { buildDeletePatch } from "@detent/domain/sync";
 import { act, screen } from "@testing-library/react-native";
 
-import { deleteBike } from "@/data/actions/garage-actions";
-import { SessionManager } from "@/data/session-manager";
 import { pressButton } from "@/test/app/interactions";
+import { saveOnOtherDevice } from "@/test/app/other-device";
 import { renderApp } from "@/test/app/render-app";
-import { createSignedInDevice, createTestDevice, testApi } from "@/test/app/test-device";
+import { createSignedInDevice } from "@/test/app/test-device";
 import {
   BIKE_ID,
   buildBike,
@@ -16,7 +16,6 @@ import {
   buildServiceLog,
 } from "@/test/builders/records";
 import { buildBikeWithBaseline, buildFork, buildShock } from "@/test/builders/suspension";
-import { createTestUserEndpoint } from "@/test/server/test-users";
 
 const BIKE_PATH = `/bikes/${BIKE_ID}`;
 
@@ -88,11 +87,7 @@ it("deletes the bike after a confirmation that counts its records", async () => 
 
 it("replaces the screen and its open menu when another device deletes the bike", async () => {
   const device = await createSignedInDevice({ bikes: [buildBikeWithBaseline()] });
-  const otherSession = await new SessionManager(createTestDevice()).startSession(
-    await testApi.callEndpoint(createTestUserEndpoint, { user: { email: device.email } }),
-  );
-  await deleteBike(otherSession.store, BIKE_ID);
-  await otherSession.syncRecords();
+  await saveOnOtherDevice(device.email, [buildDeletePatch("bike", BIKE_ID)]);
   device.network.setOnline(false);
   await renderApp(device, BIKE_PATH);
   await pressButton("Bike menu");

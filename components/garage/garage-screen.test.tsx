@@ -76,7 +76,10 @@ it("restores an archived bike", async () => {
 it("shows a pending change only after its sync is delayed", async () => {
   const device = await createSignedInDevice({ bikes: [buildBikeWithBaseline()] });
   const fetchUntilAborted: typeof device.fetch = (_url, { signal }) =>
-    new Promise((_resolve, reject) => signal?.addEventListener("abort", reject));
+    new Promise((_resolve, reject) => {
+      signal?.throwIfAborted();
+      signal?.addEventListener("abort", reject);
+    });
   const { session } = await renderApp({ ...device, fetch: fetchUntilAborted });
 
   await act(async () => session?.store.savePatches([buildCreatePatch("ride", buildRide())]));
