@@ -2,19 +2,21 @@ import { randomUUID } from "node:crypto";
 
 import { describe, expect, it } from "vitest";
 
-import { buildContext, runRuleBasedTune } from "@/test/builders/advice";
+import { buildCatalogBike, buildContext, runRuleBasedTune } from "@/test/builders/advice";
 import { BIKE_ID, CREATED_AT, FORK_ID } from "@/test/builders/records";
-import { buildBikeWithBaseline } from "@/test/builders/suspension";
+import { buildBikeWithBaseline, buildFork } from "@/test/builders/suspension";
 
 import { listSymptomLabels } from "../../symptoms/index.ts";
 import { requestAdvice } from "../request-advice.ts";
 import { ruleBasedAdviceModel } from "./rule-based-model.ts";
 
+const { signal } = new AbortController();
+
 describe("for text without a known symptom", () => {
   it("offers every symptom chip", async () => {
     const context = buildContext("feels off", { end: "both" });
 
-    const advice = await requestAdvice(ruleBasedAdviceModel, context, new AbortController().signal);
+    const advice = await requestAdvice(ruleBasedAdviceModel, context, signal);
 
     expect(advice).toMatchObject({ quickReplies: [...listSymptomLabels("both"), "Not sure"] });
   });
@@ -43,6 +45,20 @@ it("asks about faults first for a description longer than five words", async () 
   const { questionIds } = await runRuleBasedTune("it packs down on my local trails");
 
   expect(questionIds).toEqual(["fault"]);
+});
+
+it("does not offer Losing air for a coil spring", async () => {
+  const records = buildCatalogBike(buildFork({ springType: "coil" }));
+
+  const advice = await requestAdvice(
+    ruleBasedAdviceModel,
+    buildContext("Bouncy", { records }),
+    signal,
+  );
+
+  expect.assert(advice.kind === "question");
+  expect(advice.questionId).toBe("fault");
+  expect(advice.quickReplies).not.toContain("Losing air");
 });
 
 it("skips the sag question after a recent measurement", async () => {

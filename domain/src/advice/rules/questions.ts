@@ -2,7 +2,12 @@ import type { RidingStyle, SuspensionKind } from "../../records/index.ts";
 import { getTargetSagPercent } from "../../sag/index.ts";
 import { listSymptomLabels } from "../../symptoms/index.ts";
 import type { AdviceContext } from "../model.ts";
-import { getSelectedEnd, listInstalledEnds } from "./observations.ts";
+import {
+  findComponent,
+  getSelectedEnd,
+  listInstalledEnds,
+  listSelectedEnds,
+} from "./observations.ts";
 import { compilePhrases } from "./text/phrases.ts";
 import type { ObservationId } from "./observation-ids.ts";
 import type { QuestionTopic } from "./types.ts";
@@ -34,23 +39,19 @@ function createAnswer(label: string, observationId: ObservationId, pattern: RegE
   return { label, observationId, phrases: compilePhrases([pattern]) };
 }
 
+const FAULT_ANSWERS: readonly Answer[] = [
+  createAnswer("None of these", "faultsExcluded", /^(no|nope|nah|nothing|all good)$|^none\b/),
+  createAnswer("Leaking oil", "oilLeak", /oil|wet/),
+  createAnswer("Losing air", "airLoss", /^(the )?air/),
+  createAnswer("Knocking or play", "play", /play\b/),
+  { label: "Creaking", observationId: "creak" },
+  { label: "Squelching", observationId: "squelch" },
+  createAnswer("Stuck down", "stuckDown", /stuck/),
+  createAnswer("Dials do nothing", "noDamping", /^(the )?dial$/),
+  createAnswer("It changed suddenly", "suddenChange", /sudden|overnight/),
+];
+
 const FIXED_QUESTIONS: readonly QuestionContent[] = [
-  {
-    topic: "fault",
-    end: null,
-    text: "Let’s rule out a fault. Have you noticed any of these?",
-    answers: [
-      createAnswer("None of these", "faultsExcluded", /^(no|nope|nah|nothing|all good)$|^none\b/),
-      createAnswer("Leaking oil", "oilLeak", /oil|wet/),
-      createAnswer("Losing air", "airLoss", /^(the )?air/),
-      createAnswer("Knocking or play", "play", /play\b/),
-      { label: "Creaking", observationId: "creak" },
-      { label: "Squelching", observationId: "squelch" },
-      createAnswer("Stuck down", "stuckDown", /stuck/),
-      createAnswer("Dials do nothing", "noDamping", /^(the )?dial$/),
-      createAnswer("It changed suddenly", "suddenChange", /sudden|overnight/),
-    ],
-  },
   {
     topic: "hitSequence",
     end: null,
@@ -158,10 +159,25 @@ function buildSymptomQuestion(context: AdviceContext): QuestionContent {
   };
 }
 
+function buildFaultQuestion(context: AdviceContext): QuestionContent {
+  const hasAirSpring = listSelectedEnds(context).some(
+    (end) => findComponent(context, end)?.springType === "air",
+  );
+  return {
+    topic: "fault",
+    end: null,
+    text: "Let’s rule out a fault. Have you noticed any of these?",
+    answers: FAULT_ANSWERS.filter(
+      ({ observationId }) => hasAirSpring || observationId !== "airLoss",
+    ),
+  };
+}
+
 /** Lists every question that the rules can ask about this bike. */
 export function listQuestions(context: AdviceContext): Question[] {
   return [
     buildSymptomQuestion(context),
+    buildFaultQuestion(context),
     ...FIXED_QUESTIONS,
     ...listInstalledEnds(context).flatMap((end) => listComponentQuestions(end, context.style)),
     buildBothEndsSagQuestion(context.style),
