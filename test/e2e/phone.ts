@@ -71,6 +71,10 @@ export class Phone {
     await this.page.getByRole("button", { name, exact: true }).last().click();
   }
 
+  async pressButtons(names: readonly (string | RegExp)[]): Promise<void> {
+    for (const name of names) await this.pressButton(name);
+  }
+
   async selectOption(name: string | RegExp): Promise<void> {
     await this.page.getByRole("radio", { name, exact: true }).last().click();
   }
