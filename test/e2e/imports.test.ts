@@ -14,7 +14,7 @@ async function connectStrava(phone: Phone): Promise<void> {
   await phone.pressButton("Connect with Strava");
   const popup = await popupEvent;
   await popup.getByLabel("Athlete number").fill(String(randomInt(1, 2 ** 31)));
-  await popup.getByRole("button", { name: "Authorize" }).click({ noWaitAfter: true });
+  await popup.getByRole("button", { name: "Authorize" }).click();
   await phone.locateText("12 rides imported").waitFor();
 }
 

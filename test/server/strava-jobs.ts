@@ -1,14 +1,15 @@
-import { Logger, runOnce } from "graphile-worker";
+import { vi } from "vitest";
 
-import { createStravaTasks } from "@/server/src/strava/tasks";
+import { startWorker } from "@/server/src/worker";
 
 import type { TestServer } from "./test-server";
 
 const ALL_JOB_IDS = "array(select id from graphile_worker.jobs)";
+const JOB_TIMEOUT_MS = 20_000;
 
-export async function listJobs({ dependencies }: TestServer) {
-  const { rows } = await dependencies.database.$client.query<{ runAt: Date; attempts: number }>(
-    `select run_at as "runAt", attempts from graphile_worker.jobs order by run_at`,
+export async function listJobs({ dependencies }: TestServer): Promise<{ runAt: Date }[]> {
+  const { rows } = await dependencies.database.$client.query<{ runAt: Date }>(
+    `select run_at as "runAt" from graphile_worker.jobs`,
   );
   return rows;
 }
@@ -17,14 +18,17 @@ export async function deleteJobs({ dependencies }: TestServer): Promise<void> {
   await dependencies.database.$client.query(`select graphile_worker.complete_jobs(${ALL_JOB_IDS})`);
 }
 
-/** Runs every queued job once, whatever its run_at. */
+/** Makes every queued job due, and runs the worker until no job is. */
 export async function runJobs({ dependencies }: TestServer): Promise<void> {
-  const pgPool = dependencies.database.$client;
-  await pgPool.query(`select graphile_worker.reschedule_jobs(${ALL_JOB_IDS}, run_at => now())`);
-  await runOnce({
-    pgPool,
-    taskList: createStravaTasks(dependencies),
-    noHandleSignals: true,
-    logger: new Logger(() => () => undefined),
-  });
+  const pool = dependencies.database.$client;
+  async function isQueueIdle(): Promise<boolean> {
+    const { rowCount } = await pool.query(
+      "select id from graphile_worker.jobs where run_at <= now()",
+    );
+    return rowCount === 0;
+  }
+
+  await pool.query(`select graphile_worker.reschedule_jobs(${ALL_JOB_IDS}, run_at => now())`);
+  const worker = await startWorker(dependencies);
+  await vi.waitUntil(isQueueIdle, JOB_TIMEOUT_MS).finally(() => worker.stop());
 }
