@@ -12,8 +12,8 @@ import { Text } from "@/components/ui/text";
 import type { RideFormValues } from "./ride-form-values";
 
 const START_INPUTS = [
-  { label: "Date", mode: "date" },
-  { label: "Start time", mode: "time" },
+  { label: "Date", mode: "date", className: "flex-[3] gap-1.5" },
+  { label: "Start time", mode: "time", className: "flex-[2] gap-1.5" },
 ] as const;
 const ORDER_OPTIONS = buildOptions({ before: "Before", after: "After" });
 const EVENT_LABELS: Record<BikeEvent["kind"], string> = {
@@ -35,8 +35,8 @@ export function RideStartFields({ startAt, questions }: DefaultStart) {
     <>
       <View className="gap-1.5">
         <View className="flex-row gap-3">
-          {START_INPUTS.map((input) => (
-            <View key={input.mode} className="flex-1 gap-1.5">
+          {START_INPUTS.map(({ className, ...input }) => (
+            <View key={input.mode} className={className}>
               <Text variant="caption">{input.label}</Text>
               <DateTimeInput {...input} value={new Date(startAt)} onChange={pickStart} />
             </View>

@@ -1,11 +1,10 @@
 import {
+  convertToDisplayHours,
   formatCost,
-  SECONDS_PER_HOUR,
   sumRideSeconds,
   sumVisitCosts,
   type ServiceVisit,
 } from "@detent/domain/service";
-import { formatNumber } from "@detent/domain/units";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
@@ -18,17 +17,12 @@ export function ComponentTotals({
   component,
   visits,
 }: RouteComponent & { visits: readonly ServiceVisit[] }) {
-  const riddenHours = sumRideSeconds(records.rides, component, null) / SECONDS_PER_HOUR;
+  const riddenHours = convertToDisplayHours(sumRideSeconds(records.rides, component, null));
   const totalCost = sumVisitCosts(visits).map(formatCost).join(" + ");
   return (
     <View className="flex-row gap-3">
       <Card className="flex-1">
-        <Metric
-          label="Logged rides"
-          value={formatNumber(riddenHours, 1)}
-          unit="h"
-          variant="smallNumber"
-        />
+        <Metric label="Logged rides" value={String(riddenHours)} unit="h" variant="smallNumber" />
       </Card>
       <Card className="flex-1">
         <Metric

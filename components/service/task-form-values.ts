@@ -1,8 +1,9 @@
 import { NUMBER_LIMITS, TEXT_LIMITS } from "@detent/domain/records";
 import {
+  convertToDisplayHours,
   getTotalHoursInput,
   isSameTask,
-  sumTaskRideHours,
+  sumTaskRideSeconds,
   type ServiceProgress,
   type TaskInput,
   type TaskTarget,
@@ -26,13 +27,13 @@ function formatNumberInput(value: number | null): string {
   return value === null ? "" : formatNumber(value, 2);
 }
 
-/** Returns the lowest valid totalHours: the hours of the stored rides, rounded down to one decimal. */
+/** Returns the lowest valid totalHours: the hours of the stored rides. */
 export function calculateMinTotalHours(
   target: TaskTarget,
   lastServiceDate: Date | null,
   now: Date,
 ): number {
-  return Math.floor(sumTaskRideHours(target, lastServiceDate, now) * 10) / 10;
+  return convertToDisplayHours(sumTaskRideSeconds(target, lastServiceDate, now));
 }
 
 export function formatTaskFields({

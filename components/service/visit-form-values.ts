@@ -7,7 +7,7 @@ import {
   type VisitInput,
   type VisitTarget,
 } from "@detent/domain/service";
-import { formatNumber, readNumberInput } from "@detent/domain/units";
+import { readNumberInput } from "@detent/domain/units";
 import { array, object, string } from "yup";
 
 import { createNumberInputSchema, createTextInputSchema } from "@/components/ui/form/input-schemas";
@@ -32,7 +32,7 @@ export function buildVisitFormValues(
       work,
       by,
       shopName: shopName ?? "",
-      cost: cost === null ? "" : formatNumber(cost, 2),
+      cost: cost?.toFixed(Number.isInteger(cost) ? 0 : 2) ?? "",
       currency: currency ?? localCurrency,
     };
   }

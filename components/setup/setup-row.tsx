@@ -34,9 +34,9 @@ export function SetupRow({ records, summary, now }: SetupRowProps) {
       title={title}
       subtitle={changesText && changesText !== title ? `${changesText}\n${usageText}` : usageText}
       trailing={
-        <View className="items-end gap-0.5">
-          <SetupStatusBadge status={status} isCurrent={isCurrent} />
+        <View className="max-w-[40%] flex-row flex-wrap items-center justify-end gap-x-2">
           {averageFeel !== null && <FeelScore feel={averageFeel} />}
+          <SetupStatusBadge status={status} isCurrent={isCurrent} />
         </View>
       }
       onPress={() => router.push(`/bikes/${setup.bikeId}/setups/${setup.id}`)}

@@ -76,6 +76,9 @@ it.each(PHONE_PROFILES)(
     await logWorseRide(phone);
     await restoreBestSetup(phone);
 
+    await phone.page.goto(`/bikes/${BIKE_ID}`);
+    await phone.locateText("Current setup").waitFor();
+    expect(await phone.page.getByLabel("Rebound, 8 from closed").count()).toBe(1);
     expect(phone.pageErrors).toEqual([]);
   },
 );

@@ -109,7 +109,7 @@ export const FULL_SUSPENSION_BIKE: DemoBike = {
       by: "shop",
       cost: 85,
     },
-    { daysAgo: 59, kind: "ride", route: ROUTES.quarry, feel: 4 },
+    { daysAgo: 59, kind: "ride", route: ROUTES.quarry, feel: 3 },
     { daysAgo: 49, kind: "ride", route: ROUTES.evening, feel: 4 },
     {
       daysAgo: 44,
@@ -119,7 +119,7 @@ export const FULL_SUSPENSION_BIKE: DemoBike = {
       notes: "Best it has felt all year.",
     },
     { daysAgo: 41, kind: "ride", route: ROUTES.quarry, feel: 4 },
-    { daysAgo: 36, kind: "ride", route: ROUTES.evening, feel: 4 },
+    { daysAgo: 36, kind: "ride", route: ROUTES.evening, feel: 3 },
     {
       daysAgo: 28,
       kind: "namedSetup",
@@ -148,7 +148,7 @@ export const FULL_SUSPENSION_BIKE: DemoBike = {
     { daysAgo: 16, kind: "ride", route: ROUTES.evening, feel: 4 },
     { daysAgo: 13, kind: "sag", componentKind: "fork", sagMm: 34 },
     { daysAgo: 13, kind: "sag", componentKind: "shock", sagMm: 19 },
-    { daysAgo: 12, kind: "ride", route: ROUTES.ridge, feel: 4 },
+    { daysAgo: 12, kind: "ride", route: ROUTES.ridge, feel: 5 },
     { daysAgo: 9, kind: "ride", route: ROUTES.jumps, feel: 4 },
     {
       daysAgo: 5,

@@ -13,6 +13,7 @@ it.each([
   { unit: "seconds", used: 45 * 3600 - 1, total: 50 * 3600, expected: "5.1 h left" },
   { unit: "seconds", used: 49.5 * 3600, total: 50 * 3600, expected: "30 min left" },
   { unit: "seconds", used: 50 * 3600, total: 50 * 3600, expected: "Due now" },
+  { unit: "seconds", used: 60.75 * 3600, total: 50 * 3600, expected: "10.7 h overdue" },
   { unit: "days", used: 364, total: 365, expected: "1 day left" },
   { unit: "days", used: 365, total: 365, expected: "Due today" },
   { unit: "days", used: 377, total: 365, expected: "12 days overdue" },
@@ -29,6 +30,7 @@ it("labels unsourced intervals as typical", () => {
 it.each([
   { initialDoneAt: null, expected: "45 of 50 h · No service logged" },
   { initialDoneAt: "2026-03-02T12:00:00.000Z", expected: "45 of 50 h · Last done 2 March" },
+  { initialDoneAt: "2025-09-20T12:00:00.000Z", expected: "45 of 50 h · Last done 20 Sep 2025" },
 ])("formats the usage as $expected", ({ initialDoneAt, expected }) => {
   const records = buildTrackedBike([buildServiceItem({ initialDoneAt })], 45);
 

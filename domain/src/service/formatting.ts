@@ -1,14 +1,14 @@
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
 
 import { lowercaseFirstWord } from "../adjusters/index.ts";
 import { joinDetails, type ServiceItem } from "../records/index.ts";
 import { formatCount, formatDate, formatNumber, formatRelativeDate } from "../units/index.ts";
 import { forecastDueDate } from "./forecast.ts";
 import type { IntervalProgress, ServiceProgress } from "./progress.ts";
-import { SECONDS_PER_HOUR } from "./usage.ts";
+import { convertToDisplayHours, SECONDS_PER_HOUR } from "./usage.ts";
 
-const SECONDS_PER_TENTH_HOUR = SECONDS_PER_HOUR / 10;
 /** Beyond this, an estimate is shown as a month and not as a day. */
 const MAX_DAY_PRECISION_DAYS = 60;
 
@@ -26,21 +26,21 @@ export function formatIntervals({
   return `Every ${intervals.join(" or ")}${isTypical ? " (typical)" : ""}`;
 }
 
-/** Rounds up, so that "5 h left" of 50 h never shows before the reminder is due. */
-function formatAmount(amount: number, unit: IntervalProgress["unit"]): string {
-  if (unit === "days") return formatCount(amount, "day");
-  const minutes = Math.ceil(amount / 60);
-  return minutes < 60 ? `${minutes} min` : `${Math.ceil(amount / SECONDS_PER_TENTH_HOUR) / 10} h`;
+type IntervalUsage = Pick<IntervalProgress, "unit" | "used" | "total">;
+
+/** From 1 h, the difference is taken from the displayed hours, so that the figures on a screen add up. */
+function formatDifference({ unit, used, total }: IntervalUsage): string {
+  if (unit === "days") return formatCount(Math.abs(total - used), "day");
+  const minutes = Math.ceil(Math.abs(total - used) / 60);
+  if (minutes < 60) return `${minutes} min`;
+  return `${formatNumber(Math.abs(total / SECONDS_PER_HOUR - convertToDisplayHours(used)), 2)} h`;
 }
 
 /** Returns "5 h left", "Due today" or "12 days overdue". */
-export function formatRemaining({
-  unit,
-  used,
-  total,
-}: Pick<IntervalProgress, "unit" | "used" | "total">): string {
+export function formatRemaining(interval: IntervalUsage): string {
+  const { unit, used, total } = interval;
   if (used === total) return unit === "days" ? "Due today" : "Due now";
-  return `${formatAmount(Math.abs(total - used), unit)} ${used < total ? "left" : "overdue"}`;
+  return `${formatDifference(interval)} ${used < total ? "left" : "overdue"}`;
 }
 
 /** Returns "Lower leg service: 5 h left". */
@@ -52,14 +52,15 @@ export function formatTaskStatus({
   return `${serviceItem.task}: ${formatRemaining(interval).toLowerCase()}`;
 }
 
-function formatIntervalUsage({ unit, used, total }: IntervalProgress): string {
+function formatIntervalUsage({ unit, used, total }: IntervalUsage): string {
   if (unit === "days") return `${used} of ${formatCount(total, "day")}`;
-  const usedHours = Math.floor(used / SECONDS_PER_TENTH_HOUR) / 10;
-  return `${usedHours} of ${formatNumber(total / SECONDS_PER_HOUR, 2)} h`;
+  return `${convertToDisplayHours(used)} of ${formatNumber(total / SECONDS_PER_HOUR, 2)} h`;
 }
 
 function formatLastDone(lastDoneAt: string | null, now: Date): string {
   if (lastDoneAt === null) return "No service logged";
+  // With a year, only a short month name fits on one line at 320 pt.
+  if (!isSameYear(lastDoneAt, now)) return `Last done ${format(lastDoneAt, "d MMM yyyy")}`;
   return `Last done ${lowercaseFirstWord(formatRelativeDate(lastDoneAt, now))}`;
 }
 

@@ -39,8 +39,8 @@ function resolveInitialDoneAt({ original }: TaskTarget, lastServiceDate: Date | 
   return lastServiceDate && resolveServiceTimestamp(lastServiceDate, now, storedDoneAt);
 }
 
-/** Sums the hours of `rides` that the item counts once it has `lastServiceDate`. */
-export function sumTaskRideHours(
+/** Sums durationSec of the `rides` that the item counts once it has `lastServiceDate`. */
+export function sumTaskRideSeconds(
   target: TaskTarget,
   lastServiceDate: Date | null,
   now: Date,
@@ -51,14 +51,14 @@ export function sumTaskRideHours(
   const lastDoneAt = original
     ? findLastDoneAt({ id: original.serviceItem.id, initialDoneAt }, records.serviceLogs)
     : initialDoneAt;
-  return sumRideSeconds(rides, component, lastDoneAt) / SECONDS_PER_HOUR;
+  return sumRideSeconds(rides, component, lastDoneAt);
 }
 
 /** priorHours includes imported rides, so only manual rides are subtracted. */
 function calculatePriorHours(target: TaskTarget, input: TaskInput, now: Date): number {
   const manualRides = target.records.rides.filter(({ source }) => source === "manual");
-  const manualHours = sumTaskRideHours(target, input.lastServiceDate, now, manualRides);
-  return Math.max(0, (input.totalHours ?? 0) - manualHours);
+  const manualSec = sumTaskRideSeconds(target, input.lastServiceDate, now, manualRides);
+  return Math.max(0, (input.totalHours ?? 0) - manualSec / SECONDS_PER_HOUR);
 }
 
 /** Builds the patch that adds a service item, or that updates the changed fields of `target.original`. */

@@ -11,6 +11,11 @@ const MAX_PACE_WINDOW_DAYS = 56;
 const MIN_PACE_WINDOW_DAYS = 14;
 const MIN_PACE_RIDE_COUNT = 2;
 
+/** Converts to hours with one decimal, rounded down, so that "45 of 50 h" never shows before the reminder is due. */
+export function convertToDisplayHours(durationSec: number): number {
+  return Math.floor((durationSec * 10) / SECONDS_PER_HOUR) / 10;
+}
+
 /** Returns priorHours, or 0 once a service is dated after priorHoursAt. */
 export function getEffectivePriorHours(
   serviceItem: ServiceItem,
