@@ -4,19 +4,14 @@ import { pressButton } from "../app/interactions";
 import { renderApp } from "../app/render-app";
 import { createSignedInDevice } from "../app/test-device";
 import { requestAdvice, skipQuestions } from "../app/tune-interactions";
-import { buildActivation, FORK_ID } from "../builders/records";
-import { buildBikeOnTrial, getSetup, ON_TRIAL_AT } from "../builders/setup-history";
-import { buildSetupValues } from "../builders/suspension";
+import { addRevertedTrial } from "../builders/advice";
+import { FORK_ID } from "../builders/records";
+import { buildBikeWithBaseline, buildSetupValues } from "../builders/suspension";
 
 /** Opens the Tune tab for a bike that reverted to 86 psi after 81 psi was rated worse. */
 async function openTuneAfterRevert(): Promise<void> {
   const values = buildSetupValues(FORK_ID, { "Air pressure": 81 });
-  const records = buildBikeOnTrial({ values, outcome: "worse", ratedAt: ON_TRIAL_AT });
-  const revert = buildActivation(getSetup(records, 0), {
-    reason: "revert",
-    activatedAt: ON_TRIAL_AT,
-  });
-  const bikes = [{ ...records, setupActivations: [...records.setupActivations, revert] }];
+  const bikes = [addRevertedTrial(buildBikeWithBaseline(), values)];
   await renderApp(await createSignedInDevice({ bikes }), "/tune");
 }
 

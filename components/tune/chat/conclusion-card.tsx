@@ -5,7 +5,9 @@ import {
   type TuneConclusion,
   type TuneSession,
 } from "@detent/domain/records";
+import { findOpenTrial } from "@detent/domain/setup";
 import {
+  canApplyProposal,
   formatChangeDirection,
   listProposedAdjustments,
   resolveExcludedChanges,
@@ -33,6 +35,15 @@ interface ConclusionProps {
   records: BikeRecords;
   session: TuneSession;
   conclusion: TuneConclusion;
+}
+
+/** A proposal is worded as an instruction only while it can be applied or is on trial. */
+function getConclusionTitle({ records, session, conclusion }: ConclusionProps): string {
+  const isCurrent =
+    conclusion.kind !== "changes" ||
+    canApplyProposal(records, session) ||
+    findOpenTrial(records)?.tuneSessionId === session.id;
+  return isCurrent ? CONCLUSION_TITLES[conclusion.kind] : "Earlier advice";
 }
 
 /** Consecutive changes with the same reason show it once, below the last. */
@@ -76,7 +87,7 @@ export function ConclusionCard({ component, ...props }: ConclusionCardProps) {
   return (
     <Card className={conclusion.kind === "service" ? "border-warning/40" : undefined}>
       <CardHeader
-        title={CONCLUSION_TITLES[conclusion.kind]}
+        title={getConclusionTitle(props)}
         detail={component && formatSuspensionName(component)}
       />
       {conclusion.kind === "changes" ? (
