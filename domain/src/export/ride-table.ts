@@ -14,7 +14,12 @@ import {
 } from "../records/index.ts";
 import { listRideComponents } from "../setup-history/index.ts";
 import { findSetupIdAt, listAdjusterSettings, sortActivations } from "../setup/index.ts";
-import { formatMagnitude, formatNumber, type PressureUnit } from "../units/index.ts";
+import {
+  ELEVATION_UNITS,
+  formatMagnitude,
+  formatNumber,
+  type PressureUnit,
+} from "../units/index.ts";
 import type { ExportTable } from "./table.ts";
 
 const SOURCE_LABELS: Record<Ride["source"], string> = {
@@ -63,7 +68,7 @@ function listRideEntries(records: BikeRecords, pressureUnit: PressureUnit): Ride
 
 /** Lists the rides of every bike, newest first, in local time and the user's units. */
 export function buildRideTable({ user, bikes }: AccountRecords): ExportTable {
-  const elevationUnit = user.unitsDistance === "mi" ? "ft" : "m";
+  const elevationUnit = ELEVATION_UNITS[user.unitsDistance];
   const entries = bikes
     .flatMap((records) => listRideEntries(records, user.unitsPressure))
     .sort((left, right) => compareTimestamps(right.ride.startAt, left.ride.startAt));

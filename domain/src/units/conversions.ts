@@ -5,6 +5,8 @@ export type WeightUnit = User["unitsWeight"];
 export type DistanceUnit = User["unitsDistance"];
 export type DisplayUnit = PressureUnit | WeightUnit | DistanceUnit | "m" | "ft";
 
+export const ELEVATION_UNITS: Record<DistanceUnit, DisplayUnit> = { km: "m", mi: "ft" };
+
 /** `factor` is the size of the unit in its stored unit: psi, kg or metres. */
 const DISPLAY_UNITS: Record<DisplayUnit, { factor: number; decimalCount: number }> = {
   psi: { factor: 1, decimalCount: 0 },
