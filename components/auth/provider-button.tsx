@@ -1,29 +1,17 @@
 import type { OAuthProviderName } from "@detent/domain/api";
-import appleLogo from "@iconify-icons/logos/apple";
-import googleLogo from "@iconify-icons/logos/google-icon";
 import { use } from "react";
 import { ActivityIndicator, Pressable, Text, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
 import { ThemeContext } from "@/hooks/use-theme";
 
+import { APPLE_BRAND } from "./apple-brand";
+import { GOOGLE_BRAND } from "./google-brand";
+
 const LOGO_SIZE = 20;
 
 /** Labels and colors follow each company's button rules, as does the system font, and not the app's tokens. */
-const PROVIDER_BRANDS = {
-  apple: {
-    label: "Continue with Apple",
-    logo: appleLogo,
-    dark: { backgroundColor: "#FFFFFF", borderColor: "#FFFFFF", color: "#000000" },
-    light: { backgroundColor: "#000000", borderColor: "#000000", color: "#FFFFFF" },
-  },
-  google: {
-    label: "Continue with Google",
-    logo: googleLogo,
-    dark: { backgroundColor: "#131314", borderColor: "#8E918F", color: "#E3E3E3" },
-    light: { backgroundColor: "#FFFFFF", borderColor: "#747775", color: "#1F1F1F" },
-  },
-};
+const PROVIDER_BRANDS = { apple: APPLE_BRAND, google: GOOGLE_BRAND };
 
 interface ProviderButtonProps {
   provider: OAuthProviderName;

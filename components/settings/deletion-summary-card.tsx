@@ -1,7 +1,6 @@
 import type { BikeRecords } from "@detent/domain/records";
 import { listServiceVisits } from "@detent/domain/service";
 import Unplug from "lucide-react-native/icons/unplug";
-import { View } from "react-native";
 
 import { Card, CardHeader, Panel } from "@/components/ui/card";
 import { Metric } from "@/components/ui/metric";

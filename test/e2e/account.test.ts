@@ -12,7 +12,7 @@ async function signInWithProvider(phone: Phone, label: string, email: string): P
   await phone.pressButton(`Continue with ${label}`);
   const popup = await popupPromise;
   await popup.getByLabel("Email").fill(email);
-  await popup.getByRole("button", { name: "Continue" }).click({ noWaitAfter: true });
+  await popup.getByRole("button", { name: "Continue" }).click();
 }
 
 it.each(PHONE_PROFILES)(
