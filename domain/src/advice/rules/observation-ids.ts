@@ -104,7 +104,6 @@ type HintId =
   | "strokeEnd"
   | "returns"
   | "lags"
-  | "quick"
   | "stalls"
   | "unpleasant"
   | "upperBody"
@@ -113,7 +112,6 @@ type HintId =
   | "remainder"
   | "exhausted"
   | "gentleRiding"
-  | "excess"
   | "bumps";
 
 /** Classes of ambiguous words, which SUSPECTED_FAULTS reads in pairs. */

@@ -84,15 +84,6 @@ export const HINT_FACTS: readonly Fact[] = [
     ]),
   },
   {
-    id: "quick",
-    phrases: compilePhrases([
-      /(too|so|really|lot|much|way|bit) (quick|fast)|(quick|fast)er than|snappy|instantly|violent/,
-      /eager|like a (shot|rocket|spring)/,
-      /mouse ?trap|snaps?\b|whip|rabbit|hare\b|lightning|aggressive|savage|fierce|hyper|pingy/,
-      /too (keen|much)/,
-    ]),
-  },
-  {
     id: "stalls",
     phrases: compilePhrases([
       /caught|catch|snag|hook|stall|bog|drag|trips?\b|stumbl|stops dead/,
@@ -146,13 +137,6 @@ export const HINT_FACTS: readonly Fact[] = [
       /driveway|canal|tow ?path|(bike|cycle) path/,
       /(easy|tame|gentle|blue|green|flat|smooth) (trail|run|loop|stuff|ground|single ?track)/,
       /not even (jump|ride hard|try)|kerb|curb/,
-    ]),
-  },
-  {
-    id: "excess",
-    phrases: compilePhrases([
-      /(way|far|much|bit) too|too (much|far|easily|active)|all the time|constantly|always/,
-      /everywhere|loads/,
     ]),
   },
   {

@@ -53,7 +53,8 @@ export const WEAR_FAULTS: readonly Fault[] = [
   {
     id: "friction",
     phrases: compilePhrases([
-      /stiction|unstick|sticky(?! (tyre|mud|rubber|compound))|notchy|gritty|seiz|bind(s|ing)/,
+      /stiction|unstick|sticky(?! (tyre|mud|rubber|compound))|notchy|gritty|bind(s|ing)/,
+      /(?<!(hands|fingers|arms|legs) (\w+ )?)seiz/,
       /(fork|shock|it) sticks(?! to)/,
       /(grind|scrap|grat|crunch|squeak)\w* (noise|sound|feel|when|as)/,
       /(crack|break|free) (it|them) (loose|free|off|up)|(stanchion|seals) ~ dry(?! and clean)/,

@@ -25,7 +25,7 @@ export const BUCKING: Symptom = {
   id: "bucking",
   end: "shock",
   phrases: compilePhrases([
-    /buck(s|ed|ing|y|aroo)?\b|catapult|eject|donkey|bronco|dead sailor/,
+    /buck(s|ed|ing|y|aroo)?\b|catapult|eject|donkey kick|bronco|dead sailor/,
     /(back|rear|tail) ~ (flick|kick|pop|spring|fl[iy]|fir(e|ing))\w* (me )?(up|high|over|forward)/,
     /(back|rear|tail) ~ (overtak|comes? up|over my head)/,
     /(kick|pitch|throw|launch|send|fling|chuck) ~ (off|on) ~ (jump|lip|take ?off|kicker)/,
@@ -84,6 +84,7 @@ export const KICKBACK: Symptom = {
     /diving board|springboard/,
     /(kick|launch|bounc|throw|lift|pop|ping)\w* (me )?(right )?(off|out of) (the|my) (saddle|seat)/,
     /(rip|tear|yank|push|blow|bounc)\w* (my )?hands off|kicks my hands|recoil/,
+    /(spit|kick|fir(e|ing)) ~ bars ~ my hands/,
     /(shov|push|punch|throw|fir(e|ing))\w* (me|my \w+|the bars) back|back at (me|my)\b/,
     /(fork|shock|its) (is )?too (quick|fast)/,
     /(cl[uoa]nk|knock|thunk|bang|tap) ~ (the top\b|manual|wheelie)/,

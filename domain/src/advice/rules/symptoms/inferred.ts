@@ -2,7 +2,7 @@ import type { FactId, SymptomId } from "../observation-ids.ts";
 
 /**
  * The symptom that facts point to when no symptom's phrase matches, most reliable first. Each row
- * needs a measurement, a stated setting or two independent hints, and applies only after the user
+ * needs a measurement, a stated setting or a behavior with its situation, and applies only after the user
  * was asked to choose a symptom.
  */
 export const INFERRED_SYMPTOMS: readonly { facts: readonly FactId[]; id: SymptomId }[] = [
@@ -13,7 +13,6 @@ export const INFERRED_SYMPTOMS: readonly { facts: readonly FactId[]; id: Symptom
   { facts: ["highPreload"], id: "tooSoft" },
   { facts: ["repeatedHits", "lags"], id: "packing" },
   { facts: ["returns", "lags"], id: "noPop" },
-  { facts: ["returns", "quick"], id: "pogo" },
   { facts: ["rises", "jumps"], id: "bucking" },
   { facts: ["sinks", "braking"], id: "brakeDive" },
   { facts: ["oscillates", "braking"], id: "brakeDive" },
@@ -47,7 +46,6 @@ export const INFERRED_SYMPTOMS: readonly { facts: readonly FactId[]; id: Symptom
   { facts: ["sinks", "cornering"], id: "wallow" },
   { facts: ["sinks", "cornering"], id: "brakeDive" },
   { facts: ["exhausted", "cornering"], id: "wallow" },
-  { facts: ["movement", "cornering", "excess"], id: "wallow" },
   { facts: ["givesWay", "travelMentioned"], id: "tooSoft" },
   { facts: ["givesWay", "bumps"], id: "tooSoft" },
   { facts: ["givesWay", "sinks"], id: "tooSoft" },
@@ -57,42 +55,27 @@ export const INFERRED_SYMPTOMS: readonly { facts: readonly FactId[]; id: Symptom
   { facts: ["jolts", "bigHits"], id: "bigHitHarshness" },
   { facts: ["resists", "smallBumps"], id: "smallBumpHarshness" },
   { facts: ["jolts", "smallBumps"], id: "smallBumpHarshness" },
-  { facts: ["unpleasant", "smallBumps"], id: "smallBumpHarshness" },
   { facts: ["upperBody", "smallBumps"], id: "smallBumpHarshness" },
   { facts: ["resists", "firmSpringLikely"], id: "tooFirm" },
   { facts: ["sinks", "softSpringLikely"], id: "tooSoft" },
   { facts: ["exhausted", "softSpringLikely"], id: "tooSoft" },
   { facts: ["sinks", "pedaling"], id: "wallow" },
-  { facts: ["stalls", "jumps"], id: "wallow" },
   { facts: ["sinks", "jumps"], id: "tooSoft" },
   { facts: ["sinks", "travelMentioned"], id: "tooSoft" },
-  { facts: ["rises", "returns"], id: "pogo" },
   { facts: ["rises", "bumps"], id: "pogo" },
   { facts: ["oscillates", "bumps"], id: "pogo" },
-  { facts: ["oscillates", "quick"], id: "pogo" },
   { facts: ["oscillates", "strokeEnd"], id: "pogo" },
   { facts: ["lags", "bumps"], id: "packing" },
   { facts: ["resists", "bumps"], id: "tooFirm" },
   { facts: ["upperBody", "jolts"], id: "soreHands" },
   { facts: ["upperBody", "resists"], id: "soreHands" },
-  { facts: ["rises", "cornering"], id: "pogo" },
-  { facts: ["rises", "quick"], id: "pogo" },
   { facts: ["rises", "springRaised"], id: "pogo" },
-  { facts: ["sinks", "resists"], id: "tooSoft" },
-  { facts: ["sinks", "excess"], id: "tooSoft" },
   { facts: ["sinks", "exhausted"], id: "tooSoft" },
   { facts: ["sinks", "gentleRiding"], id: "tooSoft" },
-  { facts: ["sinks", "unpleasant"], id: "tooSoft" },
   { facts: ["travelMentioned", "neverBottoms"], id: "unusedTravel" },
   { facts: ["travelMentioned", "resists"], id: "tooFirm" },
-  { facts: ["oscillates", "excess"], id: "pogo" },
-  { facts: ["oscillates", "unpleasant"], id: "pogo" },
   { facts: ["jolts", "bumps"], id: "bigHitHarshness" },
-  { facts: ["unpleasant", "braking"], id: "brakeDive" },
-  { facts: ["unpleasant", "jumps"], id: "bucking" },
-  { facts: ["unpleasant", "repeatedHits"], id: "packing" },
   { facts: ["lags", "jumps"], id: "noPop" },
-  { facts: ["effort", "jumps"], id: "noPop" },
   // Once the spring is known to be right, the situation alone points to one damping adjuster.
   { facts: ["sagCorrect", "repeatedHits"], id: "packing" },
   { facts: ["sagCorrect", "smallBumps"], id: "smallBumpHarshness" },

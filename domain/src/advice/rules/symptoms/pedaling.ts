@@ -10,7 +10,7 @@ export const PEDAL_BOB: Symptom = {
     /(bounc|pogo) ~ climb|(pump|mov|go|nod)\w* up and down/,
     /(sap|wast|rob|suck|eat|soak|los[ei]) ~ (power|watts|effort|my energy)/,
     /(effort|energy|power|watts) ~ (goes|going|lost|wasted|disappear)/,
-    /inchworm/,
+    /(pedalling|i pedal|sprint|out of the saddle) ~ (bounc|pump|nod|pogo|up and down)|inchworm/,
   ]),
   impliedBy: [["pedaling", "pogo"]],
   questions: ["sag"],

@@ -70,6 +70,7 @@ export const NO_POP: Symptom = {
     /((glued|stuck|sticks|nailed) to|hugs) the ground/,
     /(hard|not|struggl\w*) (to )?(bunny ?hop|get ~ (off the ground|airborne))/,
     /(slow|ages|forever) to (return|come back|extend|rebound|recover)/,
+    /(faster|quicker) than (the \w+|it) (can )?(com\w* back|return|extend)/,
     /rebound ~ too slow|(return|com\w* back|extend) ~ slowly/,
     /(ooz|creep|crawl|eas(e|ing))\w* (its way )?back|slow motion|boring|muted|no fun/,
     /not get (any )?air(?! to| in)|not (hop|manual|boost|pump)/,

@@ -16,6 +16,7 @@ export const BOTTOMING: Symptom = {
     /full travel (too|on (every|small|tiny))/,
     /(cl[auo]n[kg]|bang|thud|thunk|slam|smack) ~ (drop|land|huck|flat|big hit|g out|jump)/,
     /(drop|land|huck|hit) ~ (cl[auo]n[kg]|bangs|thud|thunk)|(clanks?|bangs?) out/,
+    /clan[kg]ed (the|my) (fork|shock)/,
     /metal (on|to) metal/,
     /(no|not enough|more|lacks?) (end stroke )?(ramp|progress|bottom out (resist|support|control))/,
     /too linear/,
