@@ -9,6 +9,10 @@ import {
 } from "./tokens.ts";
 import type { CatalogBrand, CatalogDamper, CatalogModel, ComponentDetails, Trim } from "./types.ts";
 
+const BRANDS_BY_SEARCH_KEY = new Map(
+  CATALOG_BRANDS.flatMap((brand) => listNames(brand).map((name) => [createSearchKey(name), brand])),
+);
+
 function filterBestMatches<Row>(rows: Row[], getScore: (row: Row) => number): Row[] {
   const scores = rows.map(getScore);
   const bestScore = Math.max(1, ...scores);
@@ -17,6 +21,7 @@ function filterBestMatches<Row>(rows: Row[], getScore: (row: Row) => number): Ro
 
 function matchModels(brand: CatalogBrand, details: ComponentDetails): CatalogModel[] {
   const tokens = tokenizeText(details.model);
+  if (tokens.length === 0) return [];
   // springType completes a name: "Helm" with a coil is the Helm Coil.
   const hasSpringToken = tokens.includes("air") || tokens.includes("coil");
   const impliedTokens = hasSpringToken ? [] : [details.springType ?? "air"];
@@ -45,7 +50,7 @@ export function findCatalogBrand(details: ComponentDetails): CatalogBrand | unde
   const brandKey = createSearchKey(details.brand);
   if (brandKey === "")
     return CATALOG_BRANDS.find((brand) => matchModels(brand, details).length > 0);
-  return CATALOG_BRANDS.find((brand) => listNames(brand).map(createSearchKey).includes(brandKey));
+  return BRANDS_BY_SEARCH_KEY.get(brandKey);
 }
 
 /** Returns every generation of the model that `details` names. */

@@ -71,15 +71,13 @@ export function tokenizeNames(row: NamedRow): string[][] {
  * "Pike DJ" is not a Pike and "Super Deluxe" is not a Deluxe.
  */
 export function scoreNameMatch(row: NamedRow, tokens: string[], optionalTokens: string[]): number {
-  const significantTokens = tokens.filter(
-    (token) =>
-      !TRIM_TOKENS.includes(token) &&
-      !optionalTokens.includes(token) &&
-      !DIMENSION_PATTERN.test(token),
-  );
+  const isOptional = (token: string) =>
+    TRIM_TOKENS.includes(token) || optionalTokens.includes(token) || DIMENSION_PATTERN.test(token);
   const scores = tokenizeNames(row)
     .filter((nameTokens) => nameTokens.every((token) => tokens.includes(token)))
-    .filter((nameTokens) => significantTokens.every((token) => nameTokens.includes(token)))
+    .filter((nameTokens) =>
+      tokens.every((token) => nameTokens.includes(token) || isOptional(token)),
+    )
     .map((nameTokens) => nameTokens.length);
   return Math.max(0, ...scores);
 }
