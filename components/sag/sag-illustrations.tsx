@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import Svg, { Circle, G, Path, Rect } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { useThemeColors } from "@/hooks/use-theme";
 
@@ -26,10 +26,10 @@ function ForkLeg({ crownY, ringY }: { crownY: number; ringY: number }) {
   return (
     <>
       <G stroke={colors.muted} strokeWidth={1.5}>
-        <Rect x={26} y={crownY + 8} width={18} height={SEAL_Y - crownY} fill={colors.surface} />
-        <Rect x={-6} y={crownY} width={54} height={11} rx={4} fill={colors.border} />
-        <Rect x={22} y={SEAL_Y + 4} width={26} height={36} fill={colors.border} />
-        <Rect x={20} y={SEAL_Y} width={30} height={7} rx={2.5} fill={colors.border} />
+        <Path d={`M26 ${crownY} H44 V${SEAL_Y} H26 Z`} fill={colors.surface} />
+        <Path d={`M-2 ${crownY} H44 q4 0 4 4 v3 q0 4 -4 4 H-2 Z`} fill={colors.border} />
+        <Path d={`M22 ${SEAL_Y} H48 v40 H22 Z`} fill={colors.border} />
+        <Path d={`M20 ${SEAL_Y} H50 v7 H20 Z`} fill={colors.border} />
       </G>
       <Path d={`M25 ${ringY} H45`} stroke={colors["accent-text"]} strokeWidth={4.5} />
     </>

@@ -70,7 +70,6 @@ interface SettingPanelProps {
 
 /** One adjuster with the control that suits its unit. */
 export function SettingPanel({ name, component }: SettingPanelProps) {
-  const { unitsPressure } = useUser();
   const [{ value: setting }, , { setValue }] = useField<SettingInput>(name);
   const { adjuster, value, storedValue } = setting;
   const title = formatAdjusterTitle(adjuster);

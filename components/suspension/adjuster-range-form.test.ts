@@ -16,10 +16,10 @@ it.each<[Partial<RangeFormValues>, string]>([
   [{ max: "7,5" }, "Enter a whole number"],
   [{ unit: "psi", min: "100", max: "90" }, "Enter more than the lowest"],
   [{ unit: "positions", positionLabels: "Open" }, "Name 2 to 8 positions"],
-])("rejects %o with %s", (overrides, expectedMessage) => {
+])("rejects %o with %s", async (overrides, expectedMessage) => {
   const values = { ...DIAL_VALUES, ...overrides };
 
-  expect(() => createRangeFormSchema("psi").validateSync(values)).toThrow(expectedMessage);
+  await expect(createRangeFormSchema("psi").validate(values)).rejects.toThrow(expectedMessage);
 });
 
 it("leaves an estimated click count empty", () => {

@@ -1,4 +1,4 @@
 export { calculateBaseline } from "./calculate-baseline.ts";
 export * from "./descriptions.ts";
-export type { BaselineBasis, BaselineContext, ComponentBaseline } from "./types.ts";
+export type { BaselineContext, ComponentBaseline } from "./types.ts";
 export * from "./validate-baseline.ts";
