@@ -1,8 +1,12 @@
 import { once } from "node:events";
+import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 
-import { serve } from "@hono/node-server";
+import { getRequestListener } from "@hono/node-server";
 import type { Hono } from "hono";
+
+/** Longer than a proxy's usual idle timeout, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 export interface HttpServer {
   port: number;
@@ -16,11 +20,15 @@ export async function startHttpServer(
   port: number,
   hostname?: string,
 ): Promise<HttpServer> {
-  const server = serve({ fetch: app.fetch, port, hostname });
-  await once(server, "listening");
+  const handleRequest = getRequestListener(app.fetch);
+  const server = createServer((request, response) => void handleRequest(request, response));
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  await once(server.listen(port, hostname), "listening");
   return {
     port: (server.address() as AddressInfo).port,
     close: async () => {
+      // A connection with an open request then closes after its response.
+      server.keepAliveTimeout = 1;
       await once(server.close(), "close");
     },
   };
