@@ -19,7 +19,6 @@ import { RideRow } from "@/components/ride/ride-row";
 import { openLogService } from "@/components/service/navigation";
 import { SetupStatusBadge } from "@/components/suspension/status-badges";
 import { ListRow } from "@/components/ui/list-row";
-import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/use-records";
 
 const ACTIVATION_ICONS = { apply: SlidersHorizontal, revert: Undo2, restore: History };

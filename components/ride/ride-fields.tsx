@@ -2,7 +2,7 @@ import { TERRAIN_LABELS, type BikeRecords } from "@detent/domain/records";
 import { formatDefaultRideTitle, type DefaultStart } from "@detent/domain/rides";
 import { findSetupAt } from "@detent/domain/setup";
 import { findOpenTrialAt } from "@detent/domain/trials";
-import { formatDuration, type DistanceUnit } from "@detent/domain/units";
+import { ELEVATION_UNITS, formatDuration, type DistanceUnit } from "@detent/domain/units";
 import { useFormikContext } from "formik";
 import { View } from "react-native";
 
@@ -11,7 +11,7 @@ import { NumberField, TextField } from "@/components/ui/form/text-field";
 import { buildOptions } from "@/components/ui/options";
 
 import { FeelControl, OutcomeControl } from "./rating-controls";
-import { ELEVATION_UNITS, readDurationInput, type RideFormValues } from "./ride-form-values";
+import { readDurationInput, type RideFormValues } from "./ride-form-values";
 import { RideSetupRow } from "./ride-setup-row";
 import { RideStartFields } from "./ride-start-fields";
 

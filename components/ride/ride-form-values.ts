@@ -14,7 +14,12 @@ import {
   type DefaultStart,
   type RideDetails,
 } from "@detent/domain/rides";
-import { formatDuration, type DisplayUnit, type DistanceUnit } from "@detent/domain/units";
+import {
+  ELEVATION_UNITS,
+  formatDuration,
+  type DisplayUnit,
+  type DistanceUnit,
+} from "@detent/domain/units";
 import { date, object, string } from "yup";
 
 import {
@@ -24,8 +29,6 @@ import {
   formatQuantityInput,
   readQuantityInput,
 } from "@/components/ui/form/input-schemas";
-
-export const ELEVATION_UNITS: Record<DistanceUnit, DisplayUnit> = { km: "m", mi: "ft" };
 
 const DURATION_RANGE = NUMBER_LIMITS.durationSec;
 

@@ -1,5 +1,6 @@
 import { joinDetails, TERRAIN_LABELS, type Ride } from "@detent/domain/records";
 import {
+  ELEVATION_UNITS,
   formatMagnitude,
   formatRelativeDate,
   formatTime,
@@ -13,8 +14,6 @@ import { Metric } from "@/components/ui/metric";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { useUser } from "@/hooks/use-records";
-
-import { ELEVATION_UNITS } from "./ride-form-values";
 
 /** Shows "45 min" or "1:40 h", which leaves room for three metrics on a 320 pt screen. */
 function DurationMetric({ durationSec }: { durationSec: number }) {

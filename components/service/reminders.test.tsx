@@ -1,5 +1,6 @@
 import { buildCreatePatch } from "@detent/domain/sync";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { runBackgroundRefresh } from "@/data/background-refresh";
 import { SessionManager } from "@/data/session-manager";
@@ -49,6 +50,22 @@ it("links to the system settings after permission is denied", async () => {
   await pressButton("Open system settings");
 
   expect(device.notifications.openSettingsCount).toBe(1);
+});
+
+it("reminds on return from the system settings with permission granted", async () => {
+  const { mock } = jest.spyOn(AppState, "addEventListener").mockClear();
+  const device = await createDevice(45);
+  device.notifications.permission = "denied";
+  await renderApp(device, "/service");
+  await pressButton("Open system settings");
+
+  device.notifications.permission = "granted";
+  act(() => {
+    for (const [, listener] of mock.calls) listener("active");
+  });
+
+  await waitFor(() => expect(screen.queryByText("Reminders are off")).not.toBeOnTheScreen());
+  expect(device.notifications.delivered).toHaveLength(1);
 });
 
 it("reminds from the background task for a ride that another device logged", async () => {

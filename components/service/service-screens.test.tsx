@@ -1,7 +1,13 @@
 import { buildDeletePatch } from "@detent/domain/sync";
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { fillField, pickDateTime, pressButton, selectOption } from "@/test/app/interactions";
+import {
+  fillField,
+  pickDateTime,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from "@/test/app/interactions";
 import { saveOnOtherDevice } from "@/test/app/other-device";
 import { renderApp } from "@/test/app/render-app";
 import { createSignedInDevice } from "@/test/app/test-device";
@@ -48,7 +54,7 @@ it("logs a full service with its included task offline, then shows the settings 
   await renderApp(device, FORK_PATH);
 
   await pressButton("Log service");
-  await fireEventAsync.press(await screen.findByRole("checkbox", { name: /^Full service/ }));
+  await toggleCheckbox(/^Full service/);
   await selectOption("A shop");
   await fillField("Shop name", "Hillside");
   await fillField("Cost", "180");

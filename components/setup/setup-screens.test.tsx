@@ -26,7 +26,7 @@ it("lists a setup with its change, ride count, status and average feel", async (
   await pressButton("View setup history");
 
   expect(await screen.findByRole("button", { name: /^Fork HSC 5 → 7/ })).toHaveTextContent(
-    /2 rides.*On trial.*4\.5/,
+    /2 rides.*4\.5.*On trial/,
   );
 });
 

@@ -8,7 +8,7 @@ import {
 } from "@detent/domain/sync";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
-import { BIKE_ID, buildRide, buildServiceItem, buildServiceLog } from "@/test/builders/records";
+import { buildRide, buildServiceItem, buildServiceLog } from "@/test/builders/records";
 import { buildRidesTotaling, buildTrackedBike } from "@/test/builders/service";
 import { startReminderDevice } from "@/test/data/reminder-device";
 import { openTestSession } from "@/test/data/test-session";

@@ -1,11 +1,9 @@
 import { formatAdjustmentSummary } from "../adjusters/index.ts";
-import type { BikeRecords, Setup } from "../records/index.ts";
+import { COMPONENT_KIND_LABELS, type BikeRecords, type Setup } from "../records/index.ts";
 import { diffSetupFromParent } from "../setup/index.ts";
 import type { PressureUnit } from "../units/index.ts";
 
 type TitleRecords = Pick<BikeRecords, "components" | "setups">;
-
-const MAX_LISTED_CHANGE_COUNT = 2;
 
 /** Returns what `setup` changed from its parent in one line, or null when no adjuster differs. */
 export function formatSetupChanges(
@@ -13,13 +11,15 @@ export function formatSetupChanges(
   setup: Setup,
   pressureUnit: PressureUnit,
 ): string | null {
-  const summaries = diffSetupFromParent(records, setup).map((adjustment) =>
-    formatAdjustmentSummary(adjustment, pressureUnit),
-  );
-  const [firstSummary] = summaries;
-  if (firstSummary === undefined) return null;
-  if (summaries.length <= MAX_LISTED_CHANGE_COUNT) return summaries.join(", ");
-  return `${firstSummary} and ${summaries.length - 1} more`;
+  const [first, second, ...others] = diffSetupFromParent(records, setup);
+  if (!first) return null;
+  const firstSummary = formatAdjustmentSummary(first, pressureUnit);
+  if (!second) return firstSummary;
+  if (others.length > 0) return `${firstSummary} and ${others.length + 1} more`;
+
+  const repeatedLabel = new RegExp(`^${COMPONENT_KIND_LABELS[first.component.kind]} `);
+  const secondSummary = formatAdjustmentSummary(second, pressureUnit).replace(repeatedLabel, "");
+  return `${firstSummary}, ${secondSummary}`;
 }
 
 /** Returns the setup's name, or otherwise "Baseline" or its changes: "Fork HSC 5 → 7". */
