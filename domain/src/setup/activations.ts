@@ -31,9 +31,16 @@ export function findSetupIdAt(
   sortedActivations: readonly SetupActivation[],
   timestamp: string,
 ): string | null {
-  return (
-    sortedActivations.findLast((activation) => activation.activatedAt <= timestamp)?.setupId ?? null
-  );
+  // A binary search for the first activation after `timestamp`, because lists call this for every ride.
+  let lowIndex = 0;
+  let highIndex = sortedActivations.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const activation = sortedActivations[middleIndex];
+    if (activation && activation.activatedAt <= timestamp) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return sortedActivations[lowIndex - 1]?.setupId ?? null;
 }
 
 export function findSetupAt(history: SetupHistory, timestamp: string): Setup | undefined {
