@@ -26,6 +26,7 @@ module.exports = {
   projects: ["ios", "android"].map(buildProject),
   globalSetup: "<rootDir>/test/app/global-setup.ts",
   globalTeardown: "<rootDir>/test/app/global-teardown.ts",
+  maxWorkers: "100%",
   // The first test of a run also transforms every route.
   testTimeout: 120_000,
 };

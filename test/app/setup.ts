@@ -15,3 +15,11 @@ jest.mock(
 
 // Queries wait for requests to a real server.
 configure({ asyncUtilTimeout: 15_000 });
+
+// The app syncs on real timers, so state also changes between the steps of a test, outside `act`.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// React captures a stack for every element, which is slow at Jest's default of 100 frames.
+Error.stackTraceLimit = 10;
