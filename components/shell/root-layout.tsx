@@ -49,7 +49,7 @@ export function RootLayout() {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </AppStack>
-      <ToastOutlet />
+      <ToastOutlet edge="bottom" />
     </>
   );
 }

@@ -73,7 +73,7 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
               </View>
             </Animated.View>
           </KeyboardAvoidingView>
-          <ToastOutlet />
+          <ToastOutlet edge="top" />
         </ThemeView>
       </GestureHandlerRootView>
     </Modal>

@@ -10,6 +10,12 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 
 const TOAST_DURATIONS_MS = { success: 2500, danger: 6000 };
+const TOAST_STYLES = {
+  success: { icon: CircleCheck, className: "bg-foreground" },
+  danger: { icon: CircleAlert, className: "bg-danger" },
+};
+/** The bottom offset clears the tab bar and a screen's main action. */
+const EDGE_OFFSETS = { top: 8, bottom: 84 };
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, showToast] = useState<Toast | null>(null);
@@ -25,20 +31,25 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return <ToastContext value={state}>{children}</ToastContext>;
 }
 
-/** Shows the current toast. A modal window covers the root's, so each sheet has its own. */
-export function ToastOutlet() {
+/** Shows the current toast. A modal window covers the root's, so each sheet has its own at the top. */
+export function ToastOutlet({ edge }: { edge: "top" | "bottom" }) {
   const { toast } = useToast();
   const insets = useSafeAreaInsets();
   if (!toast) return null;
+  const { icon, className } = TOAST_STYLES[toast.tone];
   return (
     <View
-      className="absolute left-5 right-5 flex-row items-center gap-2.5 rounded-xl border border-border bg-raised p-4"
-      style={{ top: insets.top + 8, pointerEvents: "none" }}
+      className="absolute left-5 right-5 items-center"
+      style={{ [edge]: insets[edge] + EDGE_OFFSETS[edge], pointerEvents: "none" }}
     >
-      <Icon icon={toast.tone === "success" ? CircleCheck : CircleAlert} color={toast.tone} />
-      <Text variant="strong" className="flex-1">
-        {toast.text}
-      </Text>
+      <View
+        className={`max-w-full flex-row items-center gap-2.5 rounded-3xl px-4 py-3 ${className}`}
+      >
+        <Icon icon={icon} color="background" />
+        <Text variant="strong" color="background" className="shrink">
+          {toast.text}
+        </Text>
+      </View>
     </View>
   );
 }
