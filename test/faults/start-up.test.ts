@@ -1,11 +1,9 @@
 import { spawnSync } from "node:child_process";
-import { randomUUID } from "node:crypto";
 
 import { expect, it, onTestFinished } from "vitest";
 
-import { dropDatabase, ensureDatabase } from "@/dev/server/databases";
-
 import { PRODUCTION_ENTRY_PATH, startProductionServer } from "../server/production-server";
+import { createTestDatabase } from "../server/test-database";
 
 it("names the missing environment variables", () => {
   const { stderr } = spawnSync(process.execPath, ["--import", "tsx", PRODUCTION_ENTRY_PATH], {
@@ -17,9 +15,8 @@ it("names the missing environment variables", () => {
 });
 
 it("migrates an empty database when two processes start together", async () => {
-  const databaseName = `detent_test_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = await ensureDatabase(databaseName);
-  onTestFinished(() => dropDatabase(databaseName));
+  const { databaseUrl, drop } = await createTestDatabase();
+  onTestFinished(drop);
 
   const servers = await Promise.all([
     startProductionServer(databaseUrl),

@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import type { SignInResponse } from "@detent/domain/api";
 
 import { ApiClient } from "@/data/api-client";
-import { dropDatabase, ensureDatabase } from "@/dev/server/databases";
 import { startDevServer, type DevServer } from "@/dev/server/dev-server";
 import { seedBike } from "@/dev/server/seed-bike";
 import { signInByEmail } from "@/server/src/auth/sign-in";
 import type { AppDependencies } from "@/server/src/dependencies";
 import { writeRecords } from "@/server/src/records/record-writer";
 
+import { createTestDatabase } from "./test-database";
 import type { TestUserOptions } from "./test-users";
 
 export interface TestServer extends DevServer {
@@ -26,8 +26,7 @@ export interface TestUser extends SignInResponse {
 export async function startTestServer(
   overrides: Partial<AppDependencies> = {},
 ): Promise<TestServer> {
-  const databaseName = `detent_test_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = await ensureDatabase(databaseName);
+  const { databaseUrl, drop } = await createTestDatabase();
   const server = await startDevServer({ databaseUrl, port: 0, host: "localhost", overrides });
   return {
     ...server,
@@ -35,7 +34,7 @@ export async function startTestServer(
     api: new ApiClient({ apiUrl: server.url, fetch }),
     close: async () => {
       await server.close();
-      await dropDatabase(databaseName);
+      await drop();
     },
   };
 }
