@@ -1,4 +1,5 @@
 export * from "./formatting.ts";
 export * from "./instructions.ts";
 export * from "./roles.ts";
+export * from "./scales.ts";
 export * from "./values.ts";

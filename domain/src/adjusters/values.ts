@@ -1,17 +1,17 @@
-import type { Adjuster } from "../records/index.ts";
+import type { Adjuster, AdjusterScale } from "../records/index.ts";
 
 /** More or less of what the adjuster controls: damping, air, spring rate or spacers. */
 export type ChangeDirection = "increase" | "decrease";
 
 /** Returns the sign of the value change that moves `adjuster` in `direction`. */
-function getValueSign(adjuster: Adjuster, direction: ChangeDirection): number {
+function getValueSign(adjuster: AdjusterScale, direction: ChangeDirection): number {
   const increaseSign = adjuster.direction === "from closed" ? -1 : 1;
   return direction === "increase" ? increaseSign : -increaseSign;
 }
 
 /** Moves `value` by `amount` units of the adjuster in `direction`. The result is not clamped. */
 export function offsetValue(
-  adjuster: Adjuster,
+  adjuster: AdjusterScale,
   value: number,
   direction: ChangeDirection,
   amount: number,
@@ -20,7 +20,7 @@ export function offsetValue(
 }
 
 /** Returns the value with the least damping or spring. */
-export function getOpenValue(adjuster: Adjuster): number {
+export function getOpenValue(adjuster: AdjusterScale): number {
   return adjuster.direction === "from closed" ? adjuster.max : adjuster.min;
 }
 

@@ -32,11 +32,9 @@ export const ADJUSTER_ROLES = [
 export type AdjusterRole = (typeof ADJUSTER_ROLES)[number];
 
 const MAX_POSITION_COUNT = 12;
+const MAX_PREVIOUS_SCALE_COUNT = 50;
 
-const adjusterSchema = object({
-  /** Unique within a component. Setup values and changes refer to it. */
-  name: nameSchema.min(1),
-  role: createEnumSchema(ADJUSTER_ROLES),
+const adjusterScaleSchema = object({
   unit: createEnumSchema(["clicks", "psi", "spacers", "lbs/in", "turns", "positions"]),
   min: createNumberSchema(NUMBER_LIMITS.adjusterValue),
   max: createNumberSchema(NUMBER_LIMITS.adjusterValue),
@@ -46,11 +44,22 @@ const adjusterSchema = object({
   direction: createEnumSchema(["from closed", "from open", "from center"]),
   /** For the unit "positions": the lever's labels, most open first. The value is an index. */
   positionLabels: array(nameSchema).max(MAX_POSITION_COUNT).defined().nullable(),
-  /** A sentence for the user, such as "Outer blue dial, top of the right leg." */
-  location: nameSchema.nullable(),
-  /** True while neither a source nor the user has confirmed min and max. */
-  isEstimate: boolean().defined(),
-}).test("range", "${path}.min must not exceed max", (adjuster) => adjuster.min <= adjuster.max);
+});
+export type AdjusterScale = InferType<typeof adjusterScaleSchema>;
+
+const adjusterSchema = adjusterScaleSchema
+  .shape({
+    /** Unique within a component. Setup values and changes refer to it. */
+    name: nameSchema.min(1),
+    role: createEnumSchema(ADJUSTER_ROLES),
+    /** The scales that corrections replaced, oldest first. Older setups hold values on them. */
+    previousScales: array(adjusterScaleSchema).max(MAX_PREVIOUS_SCALE_COUNT),
+    /** A sentence for the user, such as "Outer blue dial, top of the right leg." */
+    location: nameSchema.nullable(),
+    /** True while neither a source nor the user has confirmed min and max. */
+    isEstimate: boolean().defined(),
+  })
+  .test("range", "${path}.min must not exceed max", (adjuster) => adjuster.min <= adjuster.max);
 export type Adjuster = InferType<typeof adjusterSchema>;
 
 export const componentSchema = object({

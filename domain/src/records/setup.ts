@@ -1,4 +1,4 @@
-import { array, object, type InferType } from "yup";
+import { array, number, object, type InferType } from "yup";
 
 import {
   createEnumSchema,
@@ -23,6 +23,8 @@ export type AdjusterReference = InferType<typeof adjusterReferenceSchema>;
 
 const setupValueSchema = adjusterReferenceSchema.shape({
   value: createNumberSchema(NUMBER_LIMITS.adjusterValue),
+  /** The length of the adjuster's previousScales when the value was stored. Absent for 0. */
+  scaleIndex: number().integer().min(1),
 });
 export type SetupValue = InferType<typeof setupValueSchema>;
 
