@@ -20,7 +20,7 @@ function SessionEffects({ isRestored }: { isRestored: boolean }) {
   usePurchaseUpdates();
 
   useEffect(() => {
-    const hasNoBikes = store.cursor > 0 && store.records.getValue().bikes.length === 0;
+    const hasNoBikes = store.hasCompleteRecords && store.records.getValue().bikes.length === 0;
     if (!isRestored && hasNoBikes) router.push("/add-bike");
   }, [isRestored, store]);
 
