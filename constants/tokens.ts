@@ -43,3 +43,6 @@ export const FONT_FAMILIES = {
   strong: "Barlow-SemiBold",
   display: "BarlowSemiCondensed-Bold",
 } as const;
+
+/** Text follows the system's text size up to this multiple. */
+export const MAX_FONT_SCALE = 2;
