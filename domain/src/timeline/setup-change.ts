@@ -17,13 +17,20 @@ interface SetupChangeSummary {
   isCurrent: boolean;
 }
 
-/** Describes one activation. Returns undefined while its setup has not been received. */
+/** Oldest first. An apply, revert or restore that a second offline device repeated is listed once. */
+export function listSetupChanges({ setupActivations }: BikeRecords): SetupActivation[] {
+  return sortActivations(setupActivations).filter(
+    ({ setupId }, index, activations) => setupId !== activations[index - 1]?.setupId,
+  );
+}
+
+/** Describes one result of `listSetupChanges`. Returns undefined while its setup has not been received. */
 export function summarizeSetupChange(
   records: BikeRecords,
   activation: SetupActivation,
   pressureUnit: PressureUnit,
 ): SetupChangeSummary | undefined {
-  const activations = sortActivations(records.setupActivations);
+  const activations = listSetupChanges(records);
   const activationIndex = activations.indexOf(activation);
   const setup = records.setups.find(({ id }) => id === activation.setupId);
   if (!setup) return undefined;

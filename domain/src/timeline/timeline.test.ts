@@ -50,6 +50,18 @@ it("sorts a ride as newer than an activation and a visit at its startAt", () => 
   expect(buildTimeline(records)[1]?.kind).toBe("ride");
 });
 
+it("lists a setup change once when two devices made it", () => {
+  const setup = buildSetup();
+  const setupActivations = ["2026-06-10T09:00:00.000Z", "2026-06-10T10:00:00.000Z"].map(
+    (activatedAt) => buildActivation(setup, { activatedAt, reason: "revert" }),
+  );
+
+  expect(buildTimeline(buildBikeRecords({ setups: [setup], setupActivations }))).toMatchObject([
+    { kind: "month" },
+    { activation: setupActivations[0] },
+  ]);
+});
+
 it("groups rides by local month, with each month's totals", () => {
   // 22:00 UTC is midnight in Europe/Berlin.
   const rides = [

@@ -7,7 +7,7 @@ import {
   type SetupActivation,
 } from "../records/index.ts";
 import { listServiceVisits, type ServiceVisit } from "../service/index.ts";
-import { sortActivations } from "../setup/index.ts";
+import { listSetupChanges } from "./setup-change.ts";
 
 interface TimelineItem {
   id: string;
@@ -35,7 +35,7 @@ function listEntries(records: BikeRecords): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   for (const ride of records.rides)
     entries.push({ kind: "ride", id: ride.id, timestamp: ride.startAt, ride });
-  for (const activation of sortActivations(records.setupActivations).reverse())
+  for (const activation of listSetupChanges(records).reverse())
     entries.push({
       kind: "setup",
       id: activation.id,
