@@ -1,4 +1,5 @@
 import {
+  focusManager,
   onlineManager,
   queryOptions,
   useMutation,
@@ -15,7 +16,7 @@ import { useSession } from "./use-session";
 
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** React Query runs the sync on mount, reconnect and foreground, and retries it with backoff. */
+/** React Query runs the sync on mount, pauses it while offline and retries it with backoff. */
 function buildSyncQuery(session: Session) {
   return queryOptions({
     queryKey: ["sync", session.store.userId],
@@ -23,13 +24,15 @@ function buildSyncQuery(session: Session) {
     // A query restarts on invalidation only once it has data; without any it would wait out its backoff.
     initialData: null,
     networkMode: "online",
-    refetchOnReconnect: true,
+    // Both options wait out a running backoff, so useAutomaticSync restarts the query itself.
+    refetchOnReconnect: false,
+    refetchOnWindowFocus: false,
     retry: true,
     retryDelay: (failureCount) => Math.min(1000 * 2 ** failureCount, MAX_RETRY_DELAY_MS),
   });
 }
 
-/** Keeps the device in sync. Mount it once for a session. */
+/** Syncs after each write, on reconnect and on return to the foreground. Mount it once for a session. */
 export function useAutomaticSync(): void {
   const session = useSession();
   const { refetch } = useQuery(buildSyncQuery(session));
@@ -38,6 +41,20 @@ export function useAutomaticSync(): void {
   useEffect(() => {
     if (latestMutationId !== undefined) void refetch();
   }, [latestMutationId, refetch]);
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) void refetch();
+      }),
+    [refetch],
+  );
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        if (isFocused) void refetch();
+      }),
+    [refetch],
+  );
 }
 
 function subscribeToOnlineState(listener: () => void): () => void {
