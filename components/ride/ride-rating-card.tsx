@@ -1,15 +1,14 @@
 import type { Outcome } from "@detent/domain/records";
 import { findCurrentSetup, findSetupAt } from "@detent/domain/setup";
-import { canRateOutcome, findRevertOffer, type RevertOffer } from "@detent/domain/trials";
+import { canRateOutcome } from "@detent/domain/trials";
 import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
 
 import { RevertNotice } from "@/components/setup/revert-notice";
-import { RevertSheet } from "@/components/setup/revert-sheet";
 import { Card } from "@/components/ui/card";
 import { Footnote } from "@/components/ui/notice";
 import { rateRideFeel } from "@/data/actions/ride-actions";
-import { rateRideOutcome, readRevertOffer } from "@/data/actions/trial-actions";
+import { rateRideOutcome } from "@/data/actions/trial-actions";
 import { useAction } from "@/hooks/use-action";
 import type { RideRecords } from "@/hooks/use-route-ride";
 import { useSession } from "@/hooks/use-session";
@@ -19,15 +18,13 @@ import { FeelControl, OutcomeControl } from "./rating-controls";
 /** Each tap saves the ride's feel or outcome. */
 export function RideRatingCard({ ride, records }: RideRecords) {
   const { store } = useSession();
-  const [openedOffer, setOpenedOffer] = useState<RevertOffer>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOnCurrentSetup = findSetupAt(records, ride.startAt) === findCurrentSetup(records);
-  const offer = isOnCurrentSetup ? findRevertOffer(records) : undefined;
 
   const feelAction = useAction((feel: number | null) => rateRideFeel(store, ride, feel));
   const outcomeAction = useAction(async (outcome: Outcome) => {
     await rateRideOutcome(store, records, ride, outcome);
-    if (isOnCurrentSetup && outcome === "worse")
-      setOpenedOffer(readRevertOffer(store, ride.bikeId));
+    setIsSheetOpen(outcome === "worse");
   });
 
   return (
@@ -39,12 +36,11 @@ export function RideRatingCard({ ride, records }: RideRecords) {
       {ride.outcome !== null && !isOnCurrentSetup && (
         <Footnote icon={Info} text="Changing this shapes later advice. Your current setup stays." />
       )}
-      {offer && <RevertNotice onOpen={() => setOpenedOffer(offer)} />}
-      {openedOffer && (
-        <RevertSheet
+      {isOnCurrentSetup && (
+        <RevertNotice
           records={records}
-          offer={openedOffer}
-          onClose={() => setOpenedOffer(undefined)}
+          isSheetOpen={isSheetOpen}
+          onSheetOpenChange={setIsSheetOpen}
         />
       )}
     </Card>

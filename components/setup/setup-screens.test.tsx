@@ -1,6 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { buildRevertPatches } from "@detent/domain/trials";
+import { act, screen } from "@testing-library/react-native";
 
 import { pressButton, selectOption } from "@/test/app/interactions";
+import { saveOnOtherDevice } from "@/test/app/other-device";
 import { renderApp } from "@/test/app/render-app";
 import { createSignedInDevice } from "@/test/app/test-device";
 import { BIKE_ID, buildRide, SHOCK_ID } from "@/test/builders/records";
@@ -9,6 +11,7 @@ import {
   getSetup,
   LATER_ON_TRIAL_AT,
   ON_TRIAL_AT,
+  PATCH_CONTEXT,
   replaceFork,
 } from "@/test/builders/setup-history";
 import { addTrial, buildBikeWithBaseline, buildSetupValues } from "@/test/builders/suspension";
@@ -37,6 +40,20 @@ it("keeps a trial that is rated better in the Garage", async () => {
 
   expect(await screen.findByText("Active")).toBeOnTheScreen();
   expect(screen.queryByText("How was the softer fork?")).not.toBeOnTheScreen();
+});
+
+it("closes the revert offer when another device reverts the trial", async () => {
+  const ride = buildRide({ startAt: ON_TRIAL_AT, outcome: "worse" });
+  const worseRecords = buildBikeOnTrial({ outcome: "worse" }, [ride]);
+  const device = await createSignedInDevice({ bikes: [worseRecords] });
+  const { session } = await renderApp(device, `/rides/${ride.id}`);
+  await pressButton("Go back a step");
+  await screen.findByRole("button", { name: "Revert setup" });
+
+  await saveOnOtherDevice(device.email, buildRevertPatches(worseRecords, PATCH_CONTEXT));
+  await act(async () => session?.syncRecords());
+
+  expect(screen.queryByRole("button", { name: "Revert setup" })).not.toBeOnTheScreen();
 });
 
 it("compares a setup with the current one as instructions", async () => {

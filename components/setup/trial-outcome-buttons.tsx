@@ -1,5 +1,4 @@
 import { OUTCOME_LABELS, OUTCOMES, type BikeRecords, type Outcome } from "@detent/domain/records";
-import type { RevertOffer } from "@detent/domain/trials";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -12,8 +11,7 @@ import { OUTCOME_MESSAGES } from "./outcome-messages";
 
 interface TrialOutcomeButtonsProps {
   records: BikeRecords;
-  /** Receives the revert offer that the saved outcome leads to, if any. */
-  onRated: (offer: RevertOffer | undefined) => void;
+  onRated: (hasRevertOffer: boolean) => void;
 }
 
 /** Rates the open trial with one tap. */
@@ -24,7 +22,7 @@ export function TrialOutcomeButtons({ records, onRated }: TrialOutcomeButtonsPro
     await rateTrial(store, records, outcome);
     const offer = readRevertOffer(store, records.bike.id);
     if (!offer) showToast({ text: OUTCOME_MESSAGES[outcome], tone: "success" });
-    onRated(offer);
+    onRated(offer !== undefined);
   });
   return (
     <View className="flex-row flex-wrap gap-2">

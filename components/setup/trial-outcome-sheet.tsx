@@ -49,8 +49,8 @@ export function TrialOutcomeSheet({ records, onDone, onClose }: TrialOutcomeShee
     >
       <TrialOutcomeButtons
         records={records}
-        onRated={(newOffer) => {
-          if (!newOffer) onDone();
+        onRated={(hasRevertOffer) => {
+          if (!hasRevertOffer) onDone();
         }}
       />
       <Button label="Skip" variant="secondary" onPress={onDone} />

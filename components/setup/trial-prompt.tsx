@@ -1,12 +1,7 @@
-import { joinDetails, type BikeRecords } from "@detent/domain/records";
+import { joinDetails, type BikeRecords, type Setup } from "@detent/domain/records";
 import { findOpenTrial } from "@detent/domain/setup";
 import { formatSetupTitle } from "@detent/domain/setup-history";
-import {
-  findRevertOffer,
-  findUnratedTrialRide,
-  formatTrialQuestion,
-  type RevertOffer,
-} from "@detent/domain/trials";
+import { findUnratedTrialRide, formatTrialQuestion } from "@detent/domain/trials";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -14,18 +9,12 @@ import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/use-records";
 
 import { RevertNotice } from "./revert-notice";
-import { RevertSheet } from "./revert-sheet";
 import { TrialOutcomeButtons } from "./trial-outcome-buttons";
 
-/** Asks for the outcome of an unrated trial ride, and keeps a declined revert offer visible. */
-export function TrialPrompt({ records }: { records: BikeRecords }) {
+function OpenTrialPrompt({ records, trial }: { records: BikeRecords; trial: Setup }) {
   const { unitsPressure } = useUser();
-  const [openedOffer, setOpenedOffer] = useState<RevertOffer>();
-  const trial = findOpenTrial(records);
-  if (!trial) return null;
-
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const unratedRide = findUnratedTrialRide(records);
-  const offer = findRevertOffer(records);
   return (
     <>
       {unratedRide && (
@@ -36,17 +25,20 @@ export function TrialPrompt({ records }: { records: BikeRecords }) {
               {joinDetails([formatSetupTitle(records, trial, unitsPressure), unratedRide.title])}
             </Text>
           </View>
-          <TrialOutcomeButtons records={records} onRated={setOpenedOffer} />
+          <TrialOutcomeButtons records={records} onRated={setIsSheetOpen} />
         </View>
       )}
-      {offer && <RevertNotice onOpen={() => setOpenedOffer(offer)} />}
-      {openedOffer && (
-        <RevertSheet
-          records={records}
-          offer={openedOffer}
-          onClose={() => setOpenedOffer(undefined)}
-        />
-      )}
+      <RevertNotice
+        records={records}
+        isSheetOpen={isSheetOpen}
+        onSheetOpenChange={setIsSheetOpen}
+      />
     </>
   );
+}
+
+/** Asks for the outcome of an unrated trial ride, and keeps a declined revert offer visible. */
+export function TrialPrompt({ records }: { records: BikeRecords }) {
+  const trial = findOpenTrial(records);
+  return trial && <OpenTrialPrompt key={trial.id} records={records} trial={trial} />;
 }
