@@ -102,7 +102,7 @@ export class Outbox {
     });
   }
 
-  async dismissRejection(mutation: Mutation): Promise<void> {
+  async removeRejection(mutation: Mutation): Promise<void> {
     await this.storage.removeValues([buildKey(REJECTED_KEY_PREFIX, mutation)]);
     this.updateState({ rejectedMutations: this.listOtherRejections(mutation) });
   }

@@ -37,8 +37,8 @@ function normalizePatches(patches: readonly Patch[]): Patch[] {
 /** One user's records on this device: the server's copy with the pending mutations applied on top. */
 export class RecordStore {
   readonly records: Observable<AccountRecords>;
-  /** True while `records` holds part of a sync that a restart interrupted. */
-  hasPartialSync: boolean;
+  /** False until the first sync finishes, and after a restart during a sync until the next one does. */
+  hasCompleteRecords: boolean;
   private readonly view = new RecordView();
   /** Records that changed in the server copy and not yet in the view. */
   private staleReferences: RecordReference[] = [];
@@ -55,7 +55,7 @@ export class RecordStore {
     }
     for (const patch of this.listPendingPatches()) this.view.applyPatch(patch);
     this.latestLocalEditedAt = outbox.pendingMutations.at(-1)?.editedAt ?? null;
-    this.hasPartialSync = serverCopy.position.hasMore;
+    this.hasCompleteRecords = serverCopy.position.cursor > 0 && !serverCopy.position.hasMore;
     this.records = new Observable(this.view.buildSnapshot(userId));
   }
 
@@ -120,8 +120,8 @@ export class RecordStore {
       ...this.staleReferences,
       ...sentMutations.flatMap(({ patches }) => patches),
     ];
-    if (changedReferences.length === 0 && !this.hasPartialSync) return;
-    this.hasPartialSync = false;
+    if (changedReferences.length === 0 && this.hasCompleteRecords) return;
+    this.hasCompleteRecords = true;
     this.staleReferences = [];
 
     const pendingPatches = this.listPendingPatches();

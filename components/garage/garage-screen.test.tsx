@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { buildCreatePatch } from "@detent/domain/sync";
+import { buildCreatePatch, SYNC_LIMITS } from "@detent/domain/sync";
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { SessionManager } from "@/data/session-manager";
-import { pressButton } from "@/test/app/interactions";
+import { pressButton, signInWithEmail } from "@/test/app/interactions";
 import { renderApp } from "@/test/app/render-app";
 import { createSignedInDevice, createTestDevice, testApi } from "@/test/app/test-device";
 import { buildBike, buildBikeRecords, buildRide, buildServiceItem } from "@/test/builders/records";
@@ -28,18 +28,50 @@ it("starts offline with the stored setup, hours and due service", async () => {
   expect(screen.getByText("Fork · Lower leg service: 4 h left")).toBeOnTheScreen();
 });
 
-it("waits for the first sync instead of showing the empty state", async () => {
+it.each(["/", "/service"])("shows no empty state at %s before the first sync", async (path) => {
   const device = createTestDevice();
   device.network.setOnline(false);
   await new SessionManager(device).startSession(
     await testApi.callEndpoint(createTestUserEndpoint, { bikes: [buildBikeWithBaseline()] }),
   );
-  await renderApp(device);
+  await renderApp(device, path);
   expect(await screen.findByText("Your garage hasn’t arrived yet")).toBeOnTheScreen();
 
   act(() => device.network.setOnline(true));
 
-  expect(await screen.findByText("Trail bike")).toBeOnTheScreen();
+  expect(await screen.findByText(/^FOX 36/i)).toBeOnTheScreen();
+});
+
+it("does not open Add Bike when the first sync fails after its first page", async () => {
+  const rides = Array.from({ length: SYNC_LIMITS.recordsPerPage }, () => buildRide());
+  const { user } = await testApi.callEndpoint(createTestUserEndpoint, {
+    bikes: [buildBikeWithBaseline({ rides })],
+  });
+  const device = createTestDevice();
+  const fetchOneSyncPage: typeof device.fetch = async (url, init) => {
+    const response = await device.fetch(url, init);
+    if (url.endsWith("/sync")) device.network.setOnline(false);
+    return response;
+  };
+  await renderApp({ ...device, fetch: fetchOneSyncPage });
+
+  await signInWithEmail(user.email);
+
+  expect(await screen.findByText("Your garage hasn’t arrived yet")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Make")).not.toBeOnTheScreen();
+});
+
+it("syncs on reconnect without waiting for the backoff of a failed sync", async () => {
+  const device = await createSignedInDevice();
+  const failingFetch = jest.fn().mockRejectedValue(new TypeError("Network request failed"));
+  await renderApp({ ...device, fetch: failingFetch });
+  await screen.findByRole("button", { name: "Offline" });
+  act(() => device.network.setOnline(false));
+  failingFetch.mockClear();
+
+  await act(() => Promise.resolve(device.network.setOnline(true)));
+
+  expect(failingFetch).toHaveBeenCalledWith(`${device.apiUrl}/sync`, expect.anything());
 });
 
 it("fetches a bike from another device on pull to refresh", async () => {
@@ -90,7 +122,7 @@ it("shows a pending change only after its sync is delayed", async () => {
   ).toBeOnTheScreen();
 });
 
-it("explains a rejected change until it is dismissed", async () => {
+it("explains a rejected change until it is discarded", async () => {
   const { session } = await renderApp(await createSignedInDevice());
   const ride = buildRide({ title: "Quarry", bikeId: randomUUID() });
   await act(async () => session?.store.savePatches([buildCreatePatch("ride", ride)]));
@@ -99,6 +131,6 @@ it("explains a rejected change until it is dismissed", async () => {
   expect(screen.getByText("Ride added: Quarry")).toBeOnTheScreen();
   expect(screen.getByText(/no longer exists/)).toBeOnTheScreen();
 
-  await pressButton("Dismiss");
+  await pressButton("Discard");
   expect(await screen.findByText("All synced")).toBeOnTheScreen();
 });

@@ -8,9 +8,11 @@ import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
 import { ServiceStatCard } from "@/components/service/service-stat-card";
+import { FirstSyncGuard } from "@/components/sync/first-sync-guard";
 import { SyncStatus } from "@/components/sync/sync-status";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Columns } from "@/components/ui/columns";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/header";
 import { ListRow } from "@/components/ui/list-row";
@@ -18,10 +20,8 @@ import { Screen } from "@/components/ui/screen";
 import { SyncRefreshControl } from "@/components/ui/sync-refresh-control";
 import { useNow } from "@/hooks/use-now";
 import { useAccountRecords } from "@/hooks/use-records";
-import { useSession } from "@/hooks/use-session";
 
 import { BikeCard } from "./bike-card";
-import { FirstSyncState } from "./first-sync-state";
 import { WeeklyHoursCard } from "./weekly-hours-card";
 
 function openAddBike(): void {
@@ -29,19 +29,20 @@ function openAddBike(): void {
 }
 
 function EmptyGarage({ hasArchivedBikes }: { hasArchivedBikes: boolean }) {
-  if (useSession().store.cursor === 0) return <FirstSyncState />;
   return (
-    <EmptyState
-      icon={Bike}
-      title={hasArchivedBikes ? "All your bikes are archived" : "No bikes yet"}
-      text="Tell Detent which fork and shock you ride, and get a setup to start from."
-    >
-      <Button
-        label={hasArchivedBikes ? "Add a bike" : "Add your first bike"}
-        icon={Plus}
-        onPress={openAddBike}
-      />
-    </EmptyState>
+    <FirstSyncGuard>
+      <EmptyState
+        icon={Bike}
+        title={hasArchivedBikes ? "All your bikes are archived" : "No bikes yet"}
+        text="Tell Detent which fork and shock you ride, and get a setup to start from."
+      >
+        <Button
+          label={hasArchivedBikes ? "Add a bike" : "Add your first bike"}
+          icon={Plus}
+          onPress={openAddBike}
+        />
+      </EmptyState>
+    </FirstSyncGuard>
   );
 }
 
@@ -71,14 +72,14 @@ export function GarageScreen() {
       {bikes.length === 0 ? (
         <EmptyGarage hasArchivedBikes={archivedBikeCount > 0} />
       ) : (
-        <View className="flex-row gap-3">
+        <Columns>
           <View className="flex-[7]">
             <WeeklyHoursCard durationsSec={weeklyDurationsSec} />
           </View>
           <View className="flex-[5]">
             <ServiceStatCard />
           </View>
-        </View>
+        </Columns>
       )}
       {bikes.map((summary) => (
         <BikeCard key={summary.records.bike.id} {...summary} />

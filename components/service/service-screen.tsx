@@ -6,10 +6,12 @@ import {
 } from "@detent/domain/service";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { FirstSyncGuard } from "@/components/sync/first-sync-guard";
 import { SyncStatus } from "@/components/sync/sync-status";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -56,13 +58,15 @@ export function ServiceScreen() {
   if (bikes.length === 0) {
     return (
       <Screen header={header} refreshControl={<SyncRefreshControl />}>
-        <EmptyState
-          icon={Wrench}
-          title="No parts to look after yet"
-          text="Add a bike, and Detent counts the hours on its fork, shock, dropper, brakes and drivetrain."
-        >
-          <Button label="Add a bike" onPress={() => router.push("/add-bike")} />
-        </EmptyState>
+        <FirstSyncGuard>
+          <EmptyState
+            icon={Wrench}
+            title="No parts to look after yet"
+            text="Add a bike, and Detent counts the hours on its fork, shock, dropper, brakes and drivetrain."
+          >
+            <Button label="Add a bike" icon={Plus} onPress={() => router.push("/add-bike")} />
+          </EmptyState>
+        </FirstSyncGuard>
       </Screen>
     );
   }

@@ -14,19 +14,19 @@ import { MutationSummary } from "./mutation-summary";
 export function RejectionPanel({ mutation, error }: RejectedMutation) {
   const { store } = useSession();
   const retryAction = useAction(() => retryRejectedMutation(store, mutation));
-  const dismissAction = useAction(() => store.outbox.dismissRejection(mutation));
+  const discardAction = useAction(() => store.outbox.removeRejection(mutation));
   return (
     <Panel>
       <MutationSummary mutation={mutation} />
       <Text color="danger">{API_ERROR_MESSAGES[error.code]}</Text>
       <View className="flex-row flex-wrap gap-2">
         <Button
-          label="Dismiss"
+          label="Discard"
           variant="outline"
           size="compact"
           className="grow"
-          isLoading={dismissAction.isPending}
-          onPress={dismissAction.mutate}
+          isLoading={discardAction.isPending}
+          onPress={discardAction.mutate}
         />
         <Button
           label="Try again"

@@ -17,7 +17,7 @@ function buildSheetText(isConnected: boolean, pendingCount: number, rejectedCoun
   if (rejectedCount > 0) {
     return {
       title: `${formatCount(rejectedCount, "change")} not saved`,
-      description: "What your account couldn’t accept has been undone on this phone too.",
+      description: "A change that your account doesn’t accept is undone on this phone too.",
     };
   }
   if (!isConnected) {

@@ -24,7 +24,7 @@ async function canSendReminders(
 async function updateReminders(session: Session, adapters: ReminderAdapters): Promise<void> {
   const canSend = await canSendReminders(session, adapters);
   // A partial sync can hold the rides of a cycle without the service that ended it.
-  if (canSend && session.store.hasPartialSync) return;
+  if (canSend && !session.store.hasCompleteRecords) return;
 
   const storedRecords = ((await session.storage.readValue(RECORDS_KEY)) ?? []) as ReminderRecord[];
   // A plan for no bikes cancels every notification and keeps only the records of those already sent.
