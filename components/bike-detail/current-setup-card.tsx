@@ -11,6 +11,7 @@ import { Button } from "@/components/ui/button";
 import { Card, CardHeader } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { TextColumn } from "@/components/ui/text-column";
 
 import { SuspensionSettings } from "./suspension-settings";
 
@@ -53,13 +54,13 @@ export function CurrentSetupCard({ bikeId, currentSetup, children }: CurrentSetu
 
   return (
     <Card>
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-1">
+        <TextColumn minWidth={100}>
           <Text role="heading" variant="strong">
             Current setup
           </Text>
           {name ? <Text variant="caption">{name}</Text> : null}
-        </View>
+        </TextColumn>
         <SetupStatusBadge status={status} isCurrent />
         <Button
           label="View setup history"

@@ -27,7 +27,7 @@ export function RideDetailScreen() {
   return (
     <Screen
       header={
-        <StackHeader title={ride.title || "Ride"} subtitle={records.bike.name}>
+        <StackHeader title={ride.title} subtitle={records.bike.name}>
           <Button
             label="Edit ride"
             icon={Pencil}

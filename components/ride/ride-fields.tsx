@@ -4,8 +4,8 @@ import { findSetupAt } from "@detent/domain/setup";
 import { findOpenTrialAt } from "@detent/domain/trials";
 import { ELEVATION_UNITS, formatDuration, type DistanceUnit } from "@detent/domain/units";
 import { useFormikContext } from "formik";
-import { View } from "react-native";
 
+import { Columns } from "@/components/ui/columns";
 import { SelectField } from "@/components/ui/form/select-field";
 import { NumberField, TextField } from "@/components/ui/form/text-field";
 import { buildOptions } from "@/components/ui/options";
@@ -36,7 +36,7 @@ export function RideFields({ records, start, unit, isNewRide }: RideFieldsProps)
         placeholder={formatDefaultRideTitle(start.startAt)}
         returnKeyType="next"
       />
-      <View className="flex-row gap-3">
+      <Columns>
         <TextField
           name="duration"
           label="Duration"
@@ -56,7 +56,7 @@ export function RideFields({ records, start, unit, isNewRide }: RideFieldsProps)
           options={TERRAIN_OPTIONS}
           className="flex-1"
         />
-      </View>
+      </Columns>
       <RideStartFields {...start} />
       <RideSetupRow
         records={records}
@@ -72,7 +72,7 @@ export function RideFields({ records, start, unit, isNewRide }: RideFieldsProps)
         />
       )}
       <FeelControl value={values.feel} onChange={(feel) => void setFieldValue("feel", feel)} />
-      <View className="flex-row gap-3">
+      <Columns>
         <NumberField
           name="distance"
           label="Distance"
@@ -87,7 +87,7 @@ export function RideFields({ records, start, unit, isNewRide }: RideFieldsProps)
           returnKeyType="next"
           className="flex-1"
         />
-      </View>
+      </Columns>
       <TextField
         name="notes"
         label="Notes"

@@ -16,7 +16,7 @@ export function RideRow({ ride, dateText }: { ride: Ride; dateText: string }) {
   return (
     <ListRow
       icon={Mountain}
-      title={ride.title || "Ride"}
+      title={ride.title}
       subtitle={joinRowDetails([dateText, formatDuration(ride.durationSec), distanceText])}
       trailing={ride.feel === null ? null : <FeelScore feel={ride.feel} />}
       onPress={() => router.push(`/rides/${ride.id}`)}

@@ -4,7 +4,9 @@ import { isSameMinute } from "date-fns/isSameMinute";
 import { useFormikContext } from "formik";
 import { View } from "react-native";
 
+import { Columns } from "@/components/ui/columns";
 import { DateTimeInput } from "@/components/ui/date-time-input";
+import { ErrorText } from "@/components/ui/error-text";
 import { buildOptions } from "@/components/ui/options";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
@@ -34,19 +36,15 @@ export function RideStartFields({ startAt, questions }: DefaultStart) {
   return (
     <>
       <View className="gap-1.5">
-        <View className="flex-row gap-3">
+        <Columns>
           {START_INPUTS.map(({ className, ...input }) => (
             <View key={input.mode} className={className}>
               <Text variant="caption">{input.label}</Text>
               <DateTimeInput {...input} value={new Date(startAt)} onChange={pickStart} />
             </View>
           ))}
-        </View>
-        {errors.pickedStart ? (
-          <Text role="alert" variant="caption" color="danger">
-            {errors.pickedStart}
-          </Text>
-        ) : null}
+        </Columns>
+        {errors.pickedStart ? <ErrorText text={errors.pickedStart} /> : null}
       </View>
       {questions.map(({ kind, at, rideOrder }, index) => {
         const label = `Did you ride before or after the ${EVENT_LABELS[kind]} at ${formatTime(at)}?`;

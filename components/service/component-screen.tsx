@@ -15,9 +15,9 @@ import Archive from "lucide-react-native/icons/archive";
 import Wrench from "lucide-react-native/icons/wrench";
 import { View } from "react-native";
 
-import { CardList } from "@/components/setup/card-list";
 import { Button } from "@/components/ui/button";
 import { CardHeader } from "@/components/ui/card";
+import { CardList } from "@/components/ui/card-list";
 import { StackHeader } from "@/components/ui/header";
 import { MissingRecordScreen } from "@/components/ui/missing-record-screen";
 import { Notice } from "@/components/ui/notice";

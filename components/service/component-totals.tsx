@@ -5,9 +5,9 @@ import {
   sumVisitCosts,
   type ServiceVisit,
 } from "@detent/domain/service";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Columns } from "@/components/ui/columns";
 import { Metric } from "@/components/ui/metric";
 
 import type { RouteComponent } from "./use-route-component";
@@ -20,7 +20,7 @@ export function ComponentTotals({
   const riddenHours = convertToDisplayHours(sumRideSeconds(records.rides, component, null));
   const totalCost = sumVisitCosts(visits).map(formatCost).join(" + ");
   return (
-    <View className="flex-row gap-3">
+    <Columns>
       <Card className="flex-1">
         <Metric label="Logged rides" value={String(riddenHours)} unit="h" variant="smallNumber" />
       </Card>
@@ -32,6 +32,6 @@ export function ComponentTotals({
           color={totalCost ? "foreground" : "muted"}
         />
       </Card>
-    </View>
+    </Columns>
   );
 }

@@ -3,6 +3,7 @@ import { useFormikContext } from "formik";
 import { View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
+import { Columns } from "@/components/ui/columns";
 import { NumberField, TextField } from "@/components/ui/form/text-field";
 import { Text } from "@/components/ui/text";
 
@@ -26,7 +27,7 @@ export function TaskFields({ presets }: { presets: readonly ServicePreset[] }) {
         </View>
       )}
       <View className="gap-1.5">
-        <View className="flex-row gap-3">
+        <Columns>
           <NumberField
             name="intervalHours"
             label="Every (hours ridden)"
@@ -40,7 +41,7 @@ export function TaskFields({ presets }: { presets: readonly ServicePreset[] }) {
             inputMode="numeric"
             className="flex-1"
           />
-        </View>
+        </Columns>
         <Text variant="caption">
           Set either or both: the first one reached counts. The task is due soon from{" "}
           {REMINDER_PERCENT}%.

@@ -1,6 +1,6 @@
 import { useFormikContext } from "formik";
-import { View } from "react-native";
 
+import { Columns } from "@/components/ui/columns";
 import { DateField } from "@/components/ui/form/date-field";
 import { SelectField } from "@/components/ui/form/select-field";
 import { NumberField, TextField } from "@/components/ui/form/text-field";
@@ -19,7 +19,7 @@ export function VisitFields() {
       {values.by === "shop" && (
         <TextField name="shopName" label="Shop name" autoCapitalize="words" returnKeyType="next" />
       )}
-      <View className="flex-row gap-3">
+      <Columns>
         <NumberField name="cost" label="Cost" placeholder="Optional" className="flex-[2]" />
         <TextField
           name="currency"
@@ -29,7 +29,7 @@ export function VisitFields() {
           selectTextOnFocus
           className="flex-1"
         />
-      </View>
+      </Columns>
       <TextField
         name="work"
         label="Work done"

@@ -80,7 +80,7 @@ function SelectedRide({ records, point: { ride, setupId }, now }: SelectedRidePr
   return (
     <Panel className="py-2">
       <ListRow
-        title={ride.title || "Ride"}
+        title={ride.title}
         subtitle={joinDetails([
           formatRelativeDate(ride.startAt, now),
           setup && formatSetupTitle(records, setup, unitsPressure),

@@ -4,13 +4,13 @@ import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 
 import { RideRow } from "@/components/ride/ride-row";
+import { CardList } from "@/components/ui/card-list";
 import { MissingRecordScreen } from "@/components/ui/missing-record-screen";
 import { ScreenFooter, ScreenFrame } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { useRouteBike } from "@/hooks/use-route-bike";
 
-import { CardList } from "./card-list";
 import { RestoreButton } from "./restore-button";
 import { SetupHeader } from "./setup-header";
 import { SetupSummaryCard } from "./setup-summary-card";

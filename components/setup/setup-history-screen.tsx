@@ -9,6 +9,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState } from "react";
 
 import { Button } from "@/components/ui/button";
+import { CardList } from "@/components/ui/card-list";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/header";
 import { MissingRecordScreen } from "@/components/ui/missing-record-screen";
@@ -18,7 +19,6 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useNow } from "@/hooks/use-now";
 import { useRouteBike } from "@/hooks/use-route-bike";
 
-import { CardList } from "./card-list";
 import { FeelChartCard } from "./feel-chart-card";
 import { SetupRow } from "./setup-row";
 

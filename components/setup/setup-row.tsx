@@ -34,7 +34,7 @@ export function SetupRow({ records, summary, now }: SetupRowProps) {
       title={title}
       subtitle={changesText && changesText !== title ? `${changesText}\n${usageText}` : usageText}
       trailing={
-        <View className="max-w-[40%] flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="flex-row items-center gap-2">
           {averageFeel !== null && <FeelScore feel={averageFeel} />}
           <SetupStatusBadge status={status} isCurrent={isCurrent} />
         </View>

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Card } from "@/components/ui/card";
-import { mergeClassNames } from "@/components/ui/class-names";
-import { SyncRefreshControl } from "@/components/ui/sync-refresh-control";
-import { Text } from "@/components/ui/text";
+import { Card } from "./card";
+import { mergeClassNames } from "./class-names";
+import { SyncRefreshControl } from "./sync-refresh-control";
+import { Text } from "./text";
 
 interface CardListProps<Item> {
   items: readonly Item[];
