@@ -3,6 +3,7 @@ import {
   convertToDisplayUnit,
   convertToStoredUnit,
   formatMagnitude,
+  formatNumber,
   parseNumberInput,
   readNumberInput,
   type DisplayUnit,
@@ -18,6 +19,12 @@ interface NumberInputRules {
   isInteger?: boolean;
 }
 
+/** The decimal reading is rounded to two places, because a third would be ambiguous again. */
+function formatAmbiguityError(input: string): string {
+  const integerValue = Number(input.normalize("NFKC").replace(/\D/g, ""));
+  return `Is that ${integerValue} or ${formatNumber(integerValue / 1000, 2)}? Type it that way`;
+}
+
 export function findNumberInputError(input: string, rules: NumberInputRules): string | undefined {
   const parsedInput = parseNumberInput(input);
   switch (parsedInput.kind) {
@@ -26,7 +33,7 @@ export function findNumberInputError(input: string, rules: NumberInputRules): st
     case "invalid":
       return "Enter a number";
     case "ambiguous":
-      return `Is that ${input.trim().replace(/[.,]/, "")} or ${Number(input.replace(",", "."))}? Type it that way`;
+      return formatAmbiguityError(input);
     case "number": {
       const { min, max } = rules.range;
       if (parsedInput.value < min || parsedInput.value > max)
