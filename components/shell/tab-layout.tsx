@@ -36,7 +36,8 @@ export function TabLayout() {
     <Tabs
       screenOptions={{
         headerShown: false,
-        sceneStyle: { backgroundColor: colors.background },
+        // The bar has a fixed height, which would clip scaled labels on Android.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors["accent-text"],
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: {
