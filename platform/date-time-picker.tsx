@@ -1,5 +1,5 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import type { ComponentType } from "react";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, type ComponentType } from "react";
 import { Platform } from "react-native";
 
 export interface DateTimePickerProps {
@@ -14,13 +14,32 @@ export type DateTimePickerComponent = ComponentType<DateTimePickerProps>;
 
 const IOS_DISPLAYS = { date: "inline", time: "spinner" } as const;
 
-/** Opens a dialog on Android and renders in place on iOS. */
-export function NativeDateTimePicker({ onChange, ...props }: DateTimePickerProps) {
+function InlinePicker({ onChange, ...props }: DateTimePickerProps) {
   return (
     <DateTimePicker
       {...props}
-      display={Platform.OS === "ios" ? IOS_DISPLAYS[props.mode] : "default"}
+      display={IOS_DISPLAYS[props.mode]}
       onValueChange={(_event, value) => onChange(value)}
     />
   );
 }
+
+/** Opens once. The library's component reopens on every render, which resets the user's selection. */
+function DialogPicker({ mode, onChange, ...props }: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...props,
+      mode,
+      onValueChange: (_event, value) => onChange(value),
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+export const NativeDateTimePicker = Platform.OS === "android" ? DialogPicker : InlinePicker;

@@ -3,6 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { ActivityIndicator, Pressable } from "react-native";
 
 import type { ColorName } from "@/constants/tokens";
+import { useIsLargeText } from "@/hooks/use-font-scale";
 import { useThemeColors } from "@/hooks/use-theme";
 
 import { mergeClassNames } from "./class-names";
@@ -63,6 +64,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const colors = useThemeColors();
+  const hasRoomForIcon = !useIsLargeText() || size === "icon";
   const contentColor = CONTENT_COLORS[variant];
   return (
     <Pressable
@@ -78,7 +80,7 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator color={colors[contentColor]} />}
-      {icon && !isLoading && (
+      {icon && hasRoomForIcon && !isLoading && (
         <Icon icon={icon} color={contentColor} size={size === "icon" ? 22 : 18} />
       )}
       {size !== "icon" && (

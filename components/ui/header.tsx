@@ -6,6 +6,9 @@ import { Button } from "./button";
 import { navigateBack } from "./navigation";
 import { Text } from "./text";
 
+/** A header does not scroll, so its captions scale less than running text. */
+const CAPTION_MAX_FONT_SCALE = 1.4;
+
 interface AccentTitleProps {
   title: string;
   variant?: "hero" | "title";
@@ -37,7 +40,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps) {
     <View className="flex-row items-center gap-2 px-5 pb-3 pt-4">
       <View className="flex-1">
         {typeof overline === "string" ? (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}>
             {overline}
           </Text>
         ) : (
@@ -72,7 +75,7 @@ export function StackHeader({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { useState, type Ref } from "react";
 import { Pressable, TextInput, View, type TextInputProps } from "react-native";
 
+import { MAX_FONT_SCALE } from "@/constants/tokens";
 import { useThemeColors } from "@/hooks/use-theme";
 
 import { mergeClassNames } from "./class-names";
@@ -22,6 +23,7 @@ export function Input({
   unit,
   isInvalid = false,
   className,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...props
@@ -46,7 +48,11 @@ export function Input({
         style={{ outlineStyle: "solid", outlineWidth: 0 }}
         textAlignVertical={props.multiline ? "top" : "center"}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        cursorColor={colors["accent-text"]}
+        selectionHandleColor={colors["accent-text"]}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // Android selects all again at the next layout, so that typing would replace the first digits.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

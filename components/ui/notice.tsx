@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ColorName } from "@/constants/tokens";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { mergeClassNames } from "./class-names";
 import { Icon } from "./icon";
@@ -31,14 +32,16 @@ interface NoticeProps {
 /** A boxed message: an error, a warning or a state that the user can act on. */
 export function Notice({ text, title, tone = "info", icon, children }: NoticeProps) {
   const toneStyle = NOTICE_TONES[tone];
+  const isError = tone === "danger";
+  useAnnouncement(isError ? (title ?? text) : null);
   return (
     <View
       className={mergeClassNames("gap-3 rounded-xl border bg-surface p-3", toneStyle.className)}
     >
       <View
         accessible
-        role={tone === "danger" ? "alert" : undefined}
-        aria-live="polite"
+        role={isError ? "alert" : undefined}
+        aria-live={isError ? "off" : "polite"}
         className="flex-row gap-2.5"
       >
         <Icon icon={icon ?? toneStyle.icon} color={toneStyle.color} />

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { View, type RefreshControlProps } from "react-native";
+import { useWindowDimensions, View, type RefreshControlProps } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const FOOTER_PADDING = 12;
-/** Room below the focused field for its error message. */
-const FOCUSED_FIELD_MARGIN = 48;
+/** The share of the window's height kept below the caret, for the field's error or suggestions. */
+const CARET_MARGIN_RATIO = 0.15;
 
 interface ScreenFrameProps {
   /** A StackHeader or a TabHeader. It stays in place while the content scrolls. */
@@ -46,13 +46,14 @@ interface ScreenProps extends ScreenFrameProps {
 /** A scrolling screen that keeps the focused field and the footer clear of the keyboard. */
 export function Screen({ header, footer, refreshControl, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const caretMargin = useWindowDimensions().height * CARET_MARGIN_RATIO;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ScreenFrame header={header}>
       <KeyboardAwareScrollView
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        bottomOffset={footerHeight + caretMargin}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={refreshControl}

@@ -1,5 +1,6 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, type ReactNode } from "react";
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Keyboard, Modal, Pressable, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { QUICK_SPRING } from "@/constants/motion";
 
+import { SheetScrollView } from "./sheet-scroll-view";
 import { Text } from "./text";
 import { ThemeView } from "./theme-view";
 import { ToastOutlet } from "./toast";
@@ -27,10 +29,14 @@ interface SheetProps {
  */
 export function Sheet({ title, description, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // A modal covers every screen, including one that a notification or a link opens above its own.
+  const isScreenFocused = useIsFocused();
   const translateY = useSharedValue(useWindowDimensions().height);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
 
   useEffect(() => translateY.set(withSpring(0, QUICK_SPRING)), [translateY]);
+  // Otherwise iOS reopens the keyboard when the sheet closes.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -41,7 +47,13 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
     });
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isScreenFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView>
         <ThemeView>
           <KeyboardAvoidingView
@@ -55,7 +67,7 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
               className="absolute inset-0 bg-black/60"
             />
             <Animated.View style={[{ flexShrink: 1 }, animatedStyle]}>
-              <View className="shrink rounded-t-3xl bg-surface">
+              <View onAccessibilityEscape={onClose} className="shrink rounded-t-3xl bg-surface">
                 <GestureDetector gesture={dragGesture}>
                   <View collapsable={false} className="gap-3 px-5 pb-2 pt-2.5">
                     <View className="h-1 w-10 self-center rounded-full bg-border" />
@@ -64,12 +76,10 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
                     </Text>
                   </View>
                 </GestureDetector>
-                <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-                  <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-                    {description ? <Text color="muted">{description}</Text> : null}
-                    {children}
-                  </View>
-                </ScrollView>
+                <SheetScrollView>
+                  {description ? <Text color="muted">{description}</Text> : null}
+                  {children}
+                </SheetScrollView>
               </View>
             </Animated.View>
           </KeyboardAvoidingView>

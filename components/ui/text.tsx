@@ -1,7 +1,7 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import type { ColorName } from "@/constants/tokens";
+import { MAX_FONT_SCALE, type ColorName } from "@/constants/tokens";
 import { useThemeColors } from "@/hooks/use-theme";
 
 import { mergeClassNames } from "./class-names";
@@ -25,7 +25,7 @@ const textVariants = cva("", {
 export type TextVariant = NonNullable<VariantProps<typeof textVariants>["variant"]>;
 
 /** Display sizes are large already, so they scale less than running text. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const DISPLAY_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.2,
   title: 1.3,
   number: 1.4,
@@ -46,7 +46,7 @@ export function Text({ variant = "body", color, className, style, ...props }: Te
     <NativeText
       className={mergeClassNames(textVariants({ variant }), className)}
       style={[{ color: colors[colorName] }, style]}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
     />
   );

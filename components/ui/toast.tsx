@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ToastContext, useToast, type Toast } from "@/hooks/use-toast";
@@ -14,8 +15,9 @@ const TOAST_STYLES = {
   success: { icon: CircleCheck, className: "bg-foreground" },
   danger: { icon: CircleAlert, className: "bg-danger" },
 };
-/** The bottom offset clears the tab bar and a screen's main action. */
-const EDGE_OFFSETS = { top: 8, bottom: 84 };
+const TOP_OFFSET = 8;
+/** Clears the tab bar and a screen's main action. */
+const BOTTOM_OFFSET = 84;
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, showToast] = useState<Toast | null>(null);
@@ -35,12 +37,18 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 export function ToastOutlet({ edge }: { edge: "top" | "bottom" }) {
   const { toast } = useToast();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   if (!toast) return null;
+
   const { icon, className } = TOAST_STYLES[toast.tone];
+  const position =
+    edge === "top"
+      ? { top: insets.top + TOP_OFFSET }
+      : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
   return (
     <View
       className="absolute left-5 right-5 items-center"
-      style={{ [edge]: insets[edge] + EDGE_OFFSETS[edge], pointerEvents: "none" }}
+      style={{ ...position, pointerEvents: "none" }}
     >
       <View
         className={`max-w-full flex-row items-center gap-2.5 rounded-3xl px-4 py-3 ${className}`}

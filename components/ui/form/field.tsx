@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { mergeClassNames } from "../class-names";
+import { ErrorText } from "../error-text";
 import { Text } from "../text";
 
 export interface FieldProps {
@@ -27,11 +28,7 @@ export function Field({
     <View className={mergeClassNames("gap-1.5", className)}>
       <Text variant="caption">{label}</Text>
       {children}
-      {visibleError ? (
-        <Text role="alert" variant="caption" color="danger">
-          {visibleError}
-        </Text>
-      ) : null}
+      {visibleError ? <ErrorText text={visibleError} /> : null}
       {hint && !visibleError ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );
