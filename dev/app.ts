@@ -6,6 +6,7 @@ import { createDeviceAdapters } from "@/platform/device-adapters";
 
 import { createBrowserAdapters } from "./fakes/browser-adapters";
 import { showBrowserBanner } from "./fakes/browser-banner";
+import { preserveCoveredScreenLayout } from "./fakes/browser-screen-layout";
 import { createFakeHealthSource } from "./fakes/health";
 import { addMailPreview } from "./fakes/mail-preview";
 import { createFakeStoreBilling } from "./fakes/store-billing";
@@ -23,6 +24,7 @@ const adapters = {
   health: Platform.OS === "android" ? null : createFakeHealthSource(),
 };
 
+if (isBrowser) preserveCoveredScreenLayout();
 startApp(
   addMailPreview(
     adapters,
