@@ -7,7 +7,6 @@ import {
 } from "@detent/domain/service";
 
 import { Card } from "@/components/ui/card";
-import { Columns } from "@/components/ui/columns";
 import { Metric } from "@/components/ui/metric";
 
 import type { RouteComponent } from "./use-route-component";
@@ -20,18 +19,14 @@ export function ComponentTotals({
   const riddenHours = convertToDisplayHours(sumRideSeconds(records.rides, component, null));
   const totalCost = sumVisitCosts(visits).map(formatCost).join(" + ");
   return (
-    <Columns>
-      <Card className="flex-1">
-        <Metric label="Logged rides" value={String(riddenHours)} unit="h" variant="smallNumber" />
-      </Card>
-      <Card className="flex-1">
-        <Metric
-          label="Total cost"
-          value={totalCost || "None"}
-          variant="smallNumber"
-          color={totalCost ? "foreground" : "muted"}
-        />
-      </Card>
-    </Columns>
+    <Card className="flex-row flex-wrap gap-x-8 gap-y-2">
+      <Metric label="Logged rides" value={String(riddenHours)} unit="h" variant="smallNumber" />
+      <Metric
+        label="Total cost"
+        value={totalCost || "None"}
+        variant="smallNumber"
+        color={totalCost ? "foreground" : "muted"}
+      />
+    </Card>
   );
 }
