@@ -115,6 +115,15 @@ describe("the history", () => {
     expect(visits.map(({ cost }) => cost)).toEqual([4.5, 90, 20]);
   });
 
+  it("returns the same visit for any order of logs whose details differ", () => {
+    const editedLog = buildServiceLog(lowerLeg, { cost: 60, currency: "EUR" });
+    const addedLog = buildServiceLog(fullService, { visitId: editedLog.visitId });
+
+    expect(listServiceVisits({ ...trackedBike, serviceLogs: [editedLog, addedLog] })).toEqual(
+      listServiceVisits({ ...trackedBike, serviceLogs: [addedLog, editedLog] }),
+    );
+  });
+
   it("totals each currency separately", () => {
     expect(sumVisitCosts(serviceLogs)).toEqual([
       { amount: 24.5, currency: "EUR" },

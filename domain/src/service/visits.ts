@@ -29,7 +29,9 @@ export function listServiceVisits(
   const itemsById = new Map(records.serviceItems.map((item) => [item.id, item]));
   const visitsById = new Map<string, ServiceVisit>();
 
-  for (const log of records.serviceLogs) {
+  // Concurrent edits can leave a visit's logs with different details. Every device shows those of the lowest id.
+  const sortedLogs = [...records.serviceLogs].sort((left, right) => (left.id < right.id ? -1 : 1));
+  for (const log of sortedLogs) {
     const { id, bikeId, serviceItemId, visitId, ...details } = log;
     const serviceItem = itemsById.get(serviceItemId);
     const component = serviceItem && componentsById.get(serviceItem.componentId);
