@@ -5,11 +5,12 @@ import {
   type BikeRecords,
   type Component,
   type Ride,
+  type TuneSession,
   type User,
 } from "../records/index.ts";
 import { listMeasuredSag } from "../sag/index.ts";
 import { diffSetupFromParent, findCurrentSetup, listBlockedChanges } from "../setup/index.ts";
-import type { AdviceContext, SetupSummary } from "./model.ts";
+import { NOT_SURE_REPLY, type AdviceContext, type SetupSummary } from "./model.ts";
 
 export const RECENT_SETUP_COUNT = 10;
 export const RECENT_RIDE_COUNT = 5;
@@ -24,13 +25,23 @@ interface AdviceRequest extends Pick<AdviceContext, "end" | "messages"> {
   now: Date;
 }
 
+/** Prefers the symptom that the user chose when the rules did not recognize their own words. */
+function getSessionSymptom(session: TuneSession | undefined): string | null {
+  if (!session) return null;
+  const reply = session.messages.find(
+    ({ text }, index) =>
+      session.messages[index - 1]?.questionId === "symptom" && text !== NOT_SURE_REPLY,
+  );
+  return reply?.text ?? session.symptom;
+}
+
 function summarizeRecentSetups(records: BikeRecords, components: Component[]): SetupSummary[] {
   return [...records.setups]
     .sort((left, right) => compareCreatedAt(right, left))
     .slice(0, RECENT_SETUP_COUNT)
     .map((setup) => ({
       source: setup.source,
-      symptom: records.tuneSessions.find(({ id }) => id === setup.tuneSessionId)?.symptom ?? null,
+      symptom: getSessionSymptom(records.tuneSessions.find(({ id }) => id === setup.tuneSessionId)),
       adjustments: diffSetupFromParent({ components, setups: records.setups }, setup),
       outcome: setup.outcome,
     }));

@@ -14,7 +14,8 @@ interface ChangeType {
 
 const SPRING_ROLES = ["airPressure", "springRate", "preload"] as const;
 const PROGRESSION_ROLES = ["rampControl", "secondaryPressure", "spacers"] as const;
-const LOW_SUPPORT = [
+export const FAST_REBOUND = ["pogo", "kickback", "bucking"] as const;
+export const LOW_SUPPORT = [
   "bottoming",
   "brakeDive",
   "wallow",
@@ -66,7 +67,6 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
     direction: "increase",
     contraindications: [
       "travelUnused",
-      "unusedTravel",
       "neverBottoms",
       "bigHitHarshness",
       "tooProgressive",
@@ -96,7 +96,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   moreHsc: {
     roles: ["hsc", "lsc"],
     direction: "increase",
-    contraindications: ["travelUnused", "unusedTravel", ...HARSHNESS],
+    contraindications: ["travelUnused", ...HARSHNESS],
     tradeOff: "Sharp hits may feel firmer.",
   },
   lessHsc: {
@@ -108,7 +108,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   moreHbo: {
     roles: ["hbo"],
     direction: "increase",
-    contraindications: ["travelUnused", "unusedTravel"],
+    contraindications: ["travelUnused"],
     tradeOff: "You’ll see full travel less often.",
   },
   lessHbo: {
@@ -126,7 +126,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   fasterLsr: {
     roles: ["lsr"],
     direction: "decrease",
-    contraindications: ["pogo", "kickback", "bucking", "reboundFast"],
+    contraindications: [...FAST_REBOUND, "reboundFast"],
     tradeOff: "Too fast and it starts to bounce, so roll your first jump with care.",
   },
   slowerHsr: {
@@ -138,7 +138,7 @@ export const CHANGE_TYPES: Record<ChangeTypeId, ChangeType> = {
   fasterHsr: {
     roles: ["hsr"],
     direction: "decrease",
-    contraindications: ["pogo", "kickback", "bucking"],
+    contraindications: FAST_REBOUND,
     tradeOff: "It will push back harder off lips and landings.",
   },
   closeClimbSwitch: {

@@ -50,6 +50,8 @@ function resolveConditions(
     observations.filter((observation) => observation.end !== null || selectedEnds.includes(end)),
     end,
   );
+  // The fact still holds after another symptom supersedes the symptom.
+  if (conditions.has("unusedTravel")) conditions.add("travelUnused");
   const impliedSymptoms = listPossibleSymptoms(end).filter(({ impliedBy }) =>
     hasAnyCombination(conditions, impliedBy),
   );

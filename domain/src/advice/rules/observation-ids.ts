@@ -104,14 +104,10 @@ type HintId =
   | "strokeEnd"
   | "returns"
   | "lags"
-  | "stalls"
-  | "unpleasant"
-  | "upperBody"
   | "effort"
   | "travelMentioned"
   | "remainder"
   | "exhausted"
-  | "gentleRiding"
   | "bumps";
 
 /** Classes of ambiguous words, which SUSPECTED_FAULTS reads in pairs. */

@@ -9,6 +9,7 @@ export const ENDS: readonly SuspensionKind[] = ["fork", "shock"];
 const EXCLUSIVE_GROUPS: readonly (readonly ObservationId[])[] = [
   ["sagDeep", "sagCorrect", "sagShallow"],
   ["travelUnused", "travelNearlyFull", "travelFull"],
+  ["bottoming", "neverBottoms"],
   ["tiresSuspected", "tiresChecked"],
 ];
 

@@ -67,7 +67,7 @@ const FIXED_QUESTIONS: readonly QuestionContent[] = [
     text: "Does the fork also dive under braking or on steeps?",
     answers: [
       createAnswer("Yes, it dives", "brakeDive", /^(yes|yeah|yep|yup|a bit|a little|sometimes)/),
-      createAnswer("No, it stays up", "holdsHeight", /^(no|nope|nah|not really|never)\b/),
+      createAnswer("No, it stays up", "holdsHeight", /^(no|nope|nah|not)\b/),
     ],
   },
   {

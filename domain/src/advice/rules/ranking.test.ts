@@ -1,18 +1,19 @@
 import { describe, expect, it } from "vitest";
 
 import { addRevertedTrial, runRuleBasedTune } from "@/test/builders/advice";
-import { FORK_ID } from "@/test/builders/records";
+import { CREATED_AT, FORK_ID } from "@/test/builders/records";
 import { addTrial, buildBikeWithBaseline, buildSetupValues } from "@/test/builders/suspension";
 import { addProposal } from "@/test/builders/tune";
 
-import type { BikeRecords, Outcome } from "../../records/index.ts";
+import type { BikeRecords, Outcome, TuneMessage } from "../../records/index.ts";
 
 function buildRatedBike(
   symptom: string,
   forkValues: Record<string, number>,
   outcome: Outcome,
+  messages: TuneMessage[] = [],
 ): BikeRecords {
-  const { session, records } = addProposal(buildBikeWithBaseline(), { symptom });
+  const { session, records } = addProposal(buildBikeWithBaseline(), { symptom, messages });
   return addTrial(records, {
     tuneSessionId: session.id,
     values: buildSetupValues(FORK_ID, forkValues),
@@ -73,6 +74,26 @@ it("moves a candidate up after it was rated better, and says so", async () => {
 
   expect(result).toMatchObject([{ adjuster: "LSR", from: 8, to: 10 }]);
   expect(result[0]?.reason).toContain("helped last time");
+});
+
+it("learns from a tune whose symptom was chosen in a reply", async () => {
+  const message = { at: CREATED_AT, questionId: null, quickReplies: [] };
+  const records = buildRatedBike("feels wrong", { LSR: 8 }, "better", [
+    { ...message, role: "assistant", text: "Which is closest?", questionId: "symptom" },
+    { ...message, role: "user", text: "Harsh on small bumps" },
+  ]);
+
+  const { changeSummaries } = await runRuleBasedTune("chattery", { records });
+
+  expect(changeSummaries).toEqual(["fork lsr decrease"]);
+});
+
+it("moves a candidate down after it was rated same in a tune without a symptom", async () => {
+  const records = buildRatedBike("feels wrong", { "Air pressure": 81 }, "same");
+
+  const { changeSummaries } = await runRuleBasedTune("chattery", { records });
+
+  expect(changeSummaries).toEqual(["fork lsc decrease"]);
 });
 
 it("avoids undoing a change that was rated better for another symptom", async () => {

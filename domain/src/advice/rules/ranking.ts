@@ -65,6 +65,10 @@ function applyCandidate(
   if (!component || !isApplicable(candidate, conditions)) return undefined;
   const adjustment = buildAdjustment(context, component, candidate);
   if (!adjustment) return undefined;
+  const opensLoneCompressionDial =
+    candidate.type === "lessHsc" && adjustment.adjuster.role === "lsc";
+  if (opensLoneCompressionDial && hasAny(conditions, CHANGE_TYPES.lessLsc.contraindications))
+    return undefined;
 
   const companion =
     buildSecondChamberAdjustment(context, adjustment) ??
@@ -94,6 +98,9 @@ function classifyByHistory(
     const isSameDirection = earlier.to > earlier.from === adjustment.to > adjustment.from;
     if (isSameDirection && trial.symptoms.includes(symptom))
       return trial.outcome === "better" ? "helped" : "noEffect";
+    // A trial has no symptoms when they were inferred from the answers.
+    if (isSameDirection && trial.symptoms.length === 0 && trial.outcome === "same")
+      return "noEffect";
     if (!isSameDirection && trial.outcome === "better") return "undoesImprovement";
   }
   return candidate.stepSize === "maximum" ? "sagCorrection" : "untried";

@@ -7,7 +7,7 @@ import { listQuestions, type Question } from "./questions.ts";
 import { readSetup } from "./read-setup.ts";
 import { SYMPTOMS } from "./symptoms/index.ts";
 import { classifyMeasurement, findMeasurements, findSpringChange } from "./text/measurements.ts";
-import { findNamedEnd } from "./text/named-end.ts";
+import { createEndResolver, type EndResolver } from "./text/named-end.ts";
 import { normalizeText } from "./text/normalize-text.ts";
 import { findMentions, type Mention } from "./text/phrases.ts";
 import type { ObservationId } from "./observation-ids.ts";
@@ -46,12 +46,12 @@ export function readText(
   defaultEnd: SuspensionKind | null = null,
 ): Observation[] {
   const text = normalizeText(userText);
-  const findEnd = (index: number) => findNamedEnd(text, index, context.end) ?? defaultEnd;
+  const resolveEnd = createEndResolver(text, context.end, defaultEnd);
   const observations: Observation[] = [];
   for (const { id, phrases } of [...SYMPTOMS, ...COMPONENT_FACTS, ...FAULTS]) {
     for (const mention of findMentions(text, phrases)) {
       const observationId = getObservationId(id, mention);
-      if (observationId) observations.push({ id: observationId, end: findEnd(mention.index) });
+      if (observationId) observations.push({ id: observationId, end: resolveEnd(mention.index) });
     }
   }
   for (const { id, phrases } of BIKE_FACTS) {
@@ -59,17 +59,17 @@ export function readText(
       observations.push({ id, end: null });
   }
   const springChange = findSpringChange(text);
-  if (springChange) observations.push({ id: springChange.id, end: findEnd(springChange.index) });
-  return [...observations, ...readMeasurements(context, text, defaultEnd)];
+  if (springChange) observations.push({ id: springChange.id, end: resolveEnd(springChange.index) });
+  return [...observations, ...readMeasurements(context, text, resolveEnd)];
 }
 
 function readMeasurements(
   context: AdviceContext,
   text: string,
-  defaultEnd: SuspensionKind | null,
+  resolveEnd: EndResolver,
 ): Observation[] {
   return findMeasurements(text).flatMap((measurement) => {
-    const namedEnd = findNamedEnd(text, measurement.index, context.end) ?? defaultEnd;
+    const namedEnd = resolveEnd(measurement.index);
     return (namedEnd ? [namedEnd] : listSelectedEnds(context)).flatMap((end) => {
       const component = findComponent(context, end);
       const id = component && classifyMeasurement(measurement, component, context.style);
@@ -80,11 +80,12 @@ function readMeasurements(
 
 function readTypedAnswers(context: AdviceContext, question: Question, text: string): Observation[] {
   if (UNCERTAIN_REPLY.test(text)) return [];
+  const resolveEnd = createEndResolver(text, context.end);
   const observations = question.answers.flatMap(({ observationId: id, phrases }) => {
     const mention =
       phrases && findMentions(text, phrases).find(({ status }) => status === "present");
     if (!id || !mention) return [];
-    return [{ id, end: question.end ?? findNamedEnd(text, mention.index, context.end) }];
+    return [{ id, end: question.end ?? resolveEnd(mention.index) }];
   });
   // Of two answers about one end the first counts: "nearly all" is not "all".
   return observations.filter(
@@ -99,10 +100,11 @@ function readReply(context: AdviceContext, question: Question, reply: string): O
     return [{ id: quickReply.observationId, end: quickReply.end ?? end }];
 
   const text = normalizeText(reply);
+  const figureText = figurePrefix ? `${figurePrefix} ${text}` : "";
   return [
     ...readTypedAnswers(context, question, text),
     ...readText(context, reply, end),
-    ...(figurePrefix ? readMeasurements(context, `${figurePrefix} ${text}`, end) : []),
+    ...readMeasurements(context, figureText, createEndResolver(figureText, context.end, end)),
   ];
 }
 

@@ -49,6 +49,12 @@ describe("Bottoming out", () => {
     expect(changeSummaries).toEqual(["fork airPressure increase", "fork lsr increase"]);
   });
 
+  it("adds a spacer instead of air when small bumps are also harsh", async () => {
+    const { changeSummaries } = await runRuleBasedTune("Bottoming out. Harsh on small bumps");
+
+    expect(changeSummaries[0]).toBe("fork spacers increase");
+  });
+
   it("raises the spring rate of a coil fork", async () => {
     const records = buildCatalogBike(buildFork({ ...UNKNOWN_FORK, springType: "coil" }));
 
@@ -66,6 +72,25 @@ describe("Bottoming out", () => {
 
     expect(changeSummaries).toEqual(["fork hbo increase"]);
   });
+});
+
+it("slows the rebound of a shock that bucks with shallow sag", async () => {
+  const { changeSummaries } = await runRuleBasedTune("Bucks on jumps", {
+    end: "shock",
+    replies: { "sag:shock": "Less than that" },
+  });
+
+  expect(changeSummaries).toEqual(["shock lsr increase"]);
+});
+
+it("does not open a lone compression dial for spikes when the fork also dives", async () => {
+  const records = buildCatalogBike(
+    buildFork({ brand: "RockShox", model: "Yari", year: 2020, damper: "Motion Control" }),
+  );
+
+  const { changeSummaries } = await runRuleBasedTune("dives, and spikes on rocks", { records });
+
+  expect(changeSummaries).toEqual(["fork airPressure increase", "fork spacers decrease"]);
 });
 
 it("scales a second air chamber with the main one", async () => {

@@ -65,8 +65,8 @@ export interface Symptom {
   phrases: RegExp;
   /** Sets of facts that together amount to the symptom. */
   impliedBy?: readonly (readonly ObservationId[])[];
-  /** Symptoms that explain this one when they are at the same end. */
-  supersededBy?: readonly SymptomId[];
+  /** What explains or rules out this symptom when it holds at the same end. */
+  supersededBy?: readonly ObservationId[];
   /** Facts that rule out inferring the symptom from hints. */
   contradictedBy?: readonly FactId[];
   /** In the order of asking. A question is skipped when no answer would change the advice. */

@@ -5,9 +5,7 @@ import type { Fact } from "../types.ts";
 export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "jumps",
-    phrases: compilePhrases([
-      /jump|lips?\b|take ?off|kicker|table|doubles?\b|booter|step ups?\b|(?<!hangs )in the air/,
-    ]),
+    phrases: compilePhrases([/JUMP|table|doubles?\b|step ups?\b|(?<!hangs )in the air/]),
   },
   {
     id: "braking",
@@ -29,7 +27,7 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "pedaling",
     phrases: compilePhrases([
-      /pedalling|i pedal|pedal stroke|climb|uphill|sprint|out of the saddle|cranking|tarmac/,
+      /pedalling|(i|and) pedal|pedal stroke|climb|uphill|sprint|out of the saddle|cranking|tarmac/,
       /(each|every) (stroke|turn of)|spin\w* (up|along)|seated|on the road/,
       /(stomp|stamp|push|mash|stand)\w* (on )?the pedals|(stomp|stamp)\w* on it|granny gear/,
       /honking|power down|accelerat/,
@@ -48,25 +46,25 @@ export const BIKE_FACTS: readonly Fact[] = [
     phrases: compilePhrases([
       /sudden|started|lately|recently(?! (servic|rebuil|bought|got|fitted))|any ?more/,
       /(?<!(im|get|getting|not) )used to|keeps (dropping|getting)|out of nowhere/,
-      /(last|past) (few|couple)/,
+      /(last|past) (few|couple)|(than|not as \w+ as) (it|they) (did|was|were)/,
       /(has|its|have) (gone|got (really|so|much|\w+er\b)|gotten|become|turned)|new this/,
-      /was (fine|great|perfect) (until|last|before|yesterday)/,
+      /was FINE (until|last|before|yesterday)/,
     ]),
   },
   {
     id: "settingsUnchanged",
     phrases: compilePhrases([
       /nothing (has |else )?changed|not (changed|touched) (anything|a thing)|changed nothing/,
-      /same (settings|pressure|psi|setup)|(settings|pressure) ~ (the same|unchanged)/,
+      /same (settings|pressure|psi|setup|number|reading)|(settings|pressure) ~ (the same|unchanged)/,
     ]),
   },
   {
     id: "ridingChanged",
     phrases: compilePhrases([
       /(started|been|now|im) (\w+ )?(rid|hitt|jump|rac)ing/,
-      /(doing|going|getting) (bigger|faster|quicker|more)/,
-      /(got|gotten) (faster|quicker|braver|heavier|lighter)/,
-      /(gained|put on|lost|shed) ~ (weight|kg|lb|kilo|pounds|stone)|moved to/,
+      /(doing|going|getting) (bigger|faster|more)/,
+      /got\w* (faster|braver|heavier|lighter)/,
+      /(gained|put on|lost|shed) ~ (weight|kg|lb|stone)|moved to/,
       /new (trails|bike|fork|shock)|bike ?park|alps/,
     ]),
   },
@@ -77,12 +75,12 @@ export const BIKE_FACTS: readonly Fact[] = [
   {
     id: "serviceOverdue",
     phrases: compilePhrases([
-      /(never|not) (been |had (a |it |them )?)?servic|no service|overdue/,
+      /not (been |had (a |it |them )?)?servic|no service|overdue/,
       /years? (since|without) ~ service/,
-      /([4-9]|1\d|four|five|six|seven|eight|ten) (yr|year)s? old (?!(son|daughter|kid|boy|girl|lad|is|has|not|and)\b)/,
-      /never (been )?(opened|rebuilt|apart)|never ~ (oil|seals) (done|changed)/,
-      /original (oil|seals)|last servic ~ (years|yrs)/,
-      /(years|yrs|seasons|ages) ~ (no|without a) service|(\d{3}|hundreds of) (hours|hrs)/,
+      /([4-9]|1\d|four|five|six|seven|eight|ten) years? old (?!(son|daughter|kid|boy|girl|lad|is|has|not|and)\b)/,
+      /not (been )?(opened|rebuilt|apart)|not ~ (oil|seals) (done|changed)/,
+      /original (oil|seals)|last servic ~ years/,
+      /(years|seasons|ages) ~ (no|without a) service|(\d{3}|hundreds of) (hours|hrs)/,
       /unserviced/,
     ]),
   },

@@ -6,11 +6,10 @@ export const HINT_FACTS: readonly Fact[] = [
   {
     id: "rises",
     phrases: compilePhrases([
-      /launch|spit|spat|shoot|throw|threw|fling|flung|flick|flip|fire|toss|chuck|pitch|boot|punt/,
+      /THROW|flip|pitch|boot|punt|airborne/,
       /springs? (up|me|back)|pops? (up|me)|push\w* (back|me)|recoil|unloads|lurch|leap|lift/,
-      /airborne/,
       /hops?\b|hopping|jumps (up|off|about|around)|leav\w* the ground|sends? me/,
-      /spring(s|ing)\b|kick|stands? ~ up|upright|pings? me|bounc/,
+      /spring(s|ing)\b|stands? ~ up|upright|pings? me|bounc/,
     ]),
   },
   {
@@ -34,8 +33,7 @@ export const HINT_FACTS: readonly Fact[] = [
       /all the way (in|down)|right (in|down)\b|compress(es|ing|ed)|weak|flopp/,
       /tuck|duck|plung|plummet|swallow|bow(s|ing)\b|kneel/,
       /(is|its|sits|almost|nearly|practically) on the ground|by my (knees|ankles)|keeps going/,
-      /nothing there/,
-      /runs? away|falls? away|dumps?\b|lower\b(?! (leg|pressure|psi|the|back))|sat (down|back|in)/,
+      /runs? away|falls? away|dumps?\b|lower\b(?! (leg|pressure|psi|the|back))|sat (back|in)/,
       /sits (in|back|down)/,
     ]),
   },
@@ -50,9 +48,9 @@ export const HINT_FACTS: readonly Fact[] = [
     id: "resists",
     phrases: compilePhrases([
       /wood|rigid|solid|stiff|firm\b|hard\b|lock(s|ed|ing)|tight|rattl|shak|bumpy|feedback|comfort/,
-      /(not|barely|hardly|never) (\w+ ){0,2}(mov|budg|compress|react|do (anything|much)|take the (edge|sting))/,
+      /(not|hardly) (\w+ ){0,2}(mov|budg|compress|react|do (anything|much)|take the (edge|sting))/,
       /sore|ach(e|es|ing)\b|hurt|pain|numb|fatigu|tiring/,
-      /(barely|hardly) (\w+ )?(twitch|work|does|flinch|shift|dent)/,
+      /hardly (\w+ )?(twitch|work|does|flinch|shift|dent)/,
       /rough\b(?! (stuff|section|ground|trail))/,
       /not get ~ to (do|move|work|compress)/,
       /like (riding )?an? (\w+ )?(gate|girder|pole|bar|beam|log|rock|bmx|road bike|cart|trolley)/,
@@ -80,31 +78,7 @@ export const HINT_FACTS: readonly Fact[] = [
       /slow(er|ly)?\b(?! (speed|tech|corner|down|it|steep|stuff|rock|climb))|lag|delay|late\b|slug/,
       /(takes?|took) (ages|forever|a (second|while|week)|its time)|hangs?\b/,
       /(a|two|three|\d|full|couple of) (second|sec)s?\b|honey|glue|custard|porridge|tar\b|thick\b/,
-      /turtle|tortoise|asleep|sleepy|never quite/,
-    ]),
-  },
-  {
-    id: "stalls",
-    phrases: compilePhrases([
-      /caught|catch|snag|hook|stall|bog|drag|trips?\b|stumbl|stops dead/,
-      /(los|kill|rob|scrub) ~ (speed|momentum)/,
-    ]),
-  },
-  {
-    id: "unpleasant",
-    phrases: compilePhrases([
-      /horrible|awful|terrible|rubbish|garbage|crap|shit|sucks|dreadful|nasty|poor|bad\b|struggl/,
-      /hates?\b|nightmare|sketchy|wrong/,
-      /scar(y|es|ed)|terrif|hairy|unnerv|dodgy|handful|pig\b|hopeless|useless/,
-      /nearly (crash|died|went|binn)|almost (crash|went)|lethal/,
-      /(not in|out of|no) control|annoying|unstable|unpredictable/,
-    ]),
-  },
-  {
-    id: "upperBody",
-    phrases: compilePhrases([
-      /(hand|wrist|arm|forearm|elbow|shoulder|palm|finger)s\b|(through|thro) the (bars|grips)/,
-      /the (bars|grips)\b|(hand|wrist|arm|elbow|shoulder|neck)\b/,
+      /tortoise|tortoise|asleep|sleepy|not quite/,
     ]),
   },
   {
@@ -119,7 +93,7 @@ export const HINT_FACTS: readonly Fact[] = [
     id: "remainder",
     phrases: compilePhrases([
       /spare|left over|leftover|shy\b|short\b|gap\b|only (ever )?(get|see|us|go|reach|mov)/,
-      /never (been|gets?|goes|gone|seen|reach)/,
+      /not (been|gets?|goes|gone|seen|reach)/,
     ]),
   },
   {
@@ -131,19 +105,10 @@ export const HINT_FACTS: readonly Fact[] = [
     ]),
   },
   {
-    id: "gentleRiding",
-    phrases: compilePhrases([
-      /just (riding|rolling|cruising|pedalling) (along|about|around)|car ?park|parking lot/,
-      /driveway|canal|tow ?path|(bike|cycle) path/,
-      /(easy|tame|gentle|blue|green|flat|smooth) (trail|run|loop|stuff|ground|single ?track)/,
-      /not even (jump|ride hard|try)|kerb|curb/,
-    ]),
-  },
-  {
     id: "bumps",
     phrases: compilePhrases([
       /bump(?!er)|root|rock(s|y)?\b|hits?\b|dips?\b|rough|hole|compressions\b|whoop|edge|stone/,
-      /kerb|curb|steps?\b/,
+      /kerb|steps?\b/,
     ]),
   },
 ];

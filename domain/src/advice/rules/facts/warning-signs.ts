@@ -25,7 +25,7 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
   {
     id: "control",
     phrases: compilePhrases([
-      /dial\b|lockout|lever\b|switch\b|remote|rebound|compression\b|damp(er|ing)|clicks/,
+      /CONTROL\b|damp(er|ing)|(any|every) setting/,
       /(un)?locked|(firm|climb|pedal) mode/,
       /no (rebound|damping)\b(?! dial)/,
       /not turn the/,
@@ -36,12 +36,12 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
     id: "noEffect",
     phrases: compilePhrases([
       /(no|zero|any|not make a) (\w+ )?(difference|effect|change)|not (tell|notice)/,
-      /nothing (happens|changes)/,
+      /nothing (happen|change|firm|lock)|[io]n (all|every|any|both) (\w+ )?(position|mode|setting)/,
       /(which|where|what|how)ever|regardless|no matter|either (way|position|direction)/,
       /both (ways|directions)/,
-      /(feels?|exactly|stays?|is|at|just) the same|useless|pointless|packed (in|up)|given up/,
+      /(feels?|exactly|stays?|is|at|just) the same(?! (model|bike))|as before|useless|pointless|packed (in|up)|given up/,
       /not engag/,
-      /not (do|feel) (anything|a thing|owt)|(does|do|did) nothing|min to max|end to end/,
+      /not (do|feel) (anything|a thing)|(does|do|did) nothing|min to max|end to end/,
       /comes and goes|intermittent|inconsistent/,
       /no (rebound|damping|compression)\b(?! dial)|(stopped|quit|no longer) work|died|has gone$/,
       /stays? (open|locked|active|on|firm)|flops?|jammed|not (turn|click|budge|lock)/,
@@ -79,22 +79,22 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
   {
     id: "movement",
     phrases: compilePhrases([
-      /(hardly |barely |not )?mov(e|es|ing|ement)\b|wiggl|rock(s|ing)\b|wobbl|shift|loose|play\b/,
+      /(hardly |not )?mov(e|es|ing|ement)\b|wiggl|rock(s|ing)\b|wobbl|shift|loose|play\b/,
       /flex|gap\b|tight|stiff|rub/,
     ]),
   },
   {
     id: "age",
     phrases: compilePhrases([
-      /([2-9]|1\d|two|three|four|five|six|seven|eight|ten|few|several|couple of|many) (years|yrs|winters|seasons|summers)/,
-      /\d{4} (miles|km)|ancient|neglect|(?<!my )old (fork|shock)|been (sat|sitting|stored)/,
+      /([2-9]|1\d|two|three|four|five|six|seven|eight|ten|few|several|couple of|many) (years|winters|seasons|summers)/,
+      /\d{4} (miles|km)|since 20\d\d|ancient|neglect|(?<!my )old (fork|shock)|been (sat|sitting|stored)/,
       /(left|sat|stood|stored) ~ (a year|months|all winter)/,
     ]),
   },
   {
     id: "unloaded",
     phrases: compilePhrases([
-      /(in|on) the (garage|shed|stand|rack)|parked|at rest|unweighted|unloaded|(own|no) weight/,
+      /(in|on) the (garage|shed|stand|rack)|parked|at rest|unweighted|unloaded|(own|no|bikes) weight|weight of the bike/,
       /(nobody|no one|without me) on|off the bike|(get|got|step\w*|hop\w*) off\b/,
       /lean\w* (on|against)/,
       /(pull|yank|tug|stretch)\w* (it|them|on|the (wheel|fork|lowers|shock))\b|by hand/,
@@ -104,7 +104,7 @@ export const WARNING_SIGN_FACTS: readonly Fact[] = [
   {
     id: "shortened",
     phrases: compilePhrases([
-      /(only )?measur(es|ing)|short\b|missing|compressed|squashed|sunk|sagg?(s|ed|ing)\b/,
+      /(only )?measur(es|ing)|short\b|missing|compressed|squashed|s[iau]nk|sagg?(s|ed|ing)\b/,
       /sit\w* ~ (down|low|into|in (its|the) travel)|stay\w* (down|low|in)\b/,
       /not (com|go|extend|return)\w* (back )?(out|up|fully)|more like (a )?\d|slammed/,
       /on the (bumper|stops?|bottom)\b|collapsed/,

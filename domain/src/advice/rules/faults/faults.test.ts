@@ -14,6 +14,11 @@ it.each([
   ["slurping noise", "damper service"],
   ["hairline mark on the arch, also dives", "That’s damage"],
   ["harsh, never been serviced", "friction"],
+  ["clunks on landings but never bottoms", "No setting cures a noise"],
+  ["harsh ever since a river crossing", "settings haven’t"],
+  ["too soft, and pumping it up makes no difference", "worn or failing part"],
+  ["not as plush as it was", "settings haven’t"],
+  ["a pogo stick on any setting", "worn or failing part"],
   ["used to be plush, now it's a plank", "settings haven’t"],
 ])("recommends a service for %j", async (text, expectedText) => {
   const { result, conclusion } = await runRuleBasedTune(text);
@@ -26,6 +31,9 @@ it.each([
   "no knocks or leaks, it just dives",
   "dives, with a faint oil film on the legs",
   "new seals and oil, still harsh",
+  "tops out with the rebound 12 clicks from closed",
+  "sits on the bumper in every berm",
+  "my arms are knackered",
   "knocked 5 psi off and it dives",
   "started hitting bigger jumps and it bottoms",
 ])("proposes a change for %j", async (text) => {

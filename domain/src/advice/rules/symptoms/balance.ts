@@ -11,11 +11,10 @@ export const FRONT_WASHOUT: Symptom = {
     /front ~ (wash|slid|slip|push|drift|let(s|ting)? go|wander|light\b|lift|vague|float|plough)/,
     /(run|push|drift|go)\w* wide|(los[eit]\w*|light (at|on)|not (weight|trust|load)) the front/,
     /(no|zero|lacks?|more|not enough) front (end |wheel |tyre )?(grip|traction|bite)/,
-    /front ~ (not|no) (grip|bite|hold) ~ (corner|turn)/,
+    /front ~ (not|no) (grip|bite|hold) ~ (corner|turn)|not get the front ~ (bite|grip|turn|hook)/,
     /(go|goes|going|carry|carries) straight on|not (want to )?turn in|wheelies? (on|up|when)/,
     /not keep the front (wheel )?(down|planted)|front (wheel |end )?not stay down/,
     /front ~ (comes? up|off the ground) ~ climb/,
-    /not get the front ~ (bite|grip|turn|hook)/,
     /(drift|push|slid|flop) ~ flat (corner|turn)/,
   ]),
   supersededBy: ["kickback", "pogo", "packing"],
@@ -23,7 +22,7 @@ export const FRONT_WASHOUT: Symptom = {
   candidates: [
     { ...CORRECT_DEEP_SAG, end: "shock" },
     { ...CORRECT_SHALLOW_SAG, end: "fork" },
-    { ...CORRECT_DEEP_SAG, end: "fork", unless: ["travelUnused", "unusedTravel"] },
+    { ...CORRECT_DEEP_SAG, end: "fork", unless: ["travelUnused"] },
     {
       type: "lessLsc",
       end: "fork",
@@ -52,7 +51,7 @@ export const FRONT_WASHOUT: Symptom = {
     {
       type: "firmerSpring",
       end: "shock",
-      unless: ["travelUnused", "unusedTravel", "tooFirm"],
+      unless: ["travelUnused", "tooFirm"],
       reason: "A low back end takes weight off the front tyre. Raising it puts the weight back.",
     },
     {
@@ -79,10 +78,10 @@ export const PITCHED_FORWARD: Symptom = {
   id: "pitchedForward",
   end: "fork",
   phrases: compilePhrases([
-    /(pitch|throw|thrown|tip|push|shov|pull|chuck|send|fling)\w* (me |my weight )?(too far )?(forward|over the front|onto (the|my))/,
+    /(THROW|(pitch|tip|push|pull)\w*) (me |my weight )?(too far )?(forward|over the front|onto (the|my))/,
     /otb|(?<!(lean|weight|chest|stay)\w* (right )?)over the (handle ?)?bars|endo(s|ed|d|ing)?\b/,
     /stink ?bug|nose (heavy|down|first|div|drop)|front heavy/,
-    /too much weight on (my|the) (hands|front)|land\w* (on the )?front wheel/,
+    /too much weight on (my|the) (hands|front)/,
     /out the front door|(?<!(climb|get|lean|weight|stay|be) (right )?)over the front/,
     /front ~ too low|weight ~ too far forward/,
     /handstand|press ?ups?\b|push ?ups\b|wheelbarrow|face ?plant/,
@@ -125,11 +124,11 @@ export const LOW_GRIP: Symptom = {
   id: "lowGrip",
   phrases: compilePhrases([
     /skip(s|ping|py)?\b|skitt|skat(e|es|ing|ey)\b|deflect|ricochet|pinball|ping(s|ing|ed|y)?\b/,
-    /(bounc|glanc|knock)\w* (me )?off|nervous|twitchy|(not|never) (hold (a|its|my) line|track)/,
+    /(bounc|glanc|knock)\w* (me )?off|nervous|twitchy|not (hold (a|its|my) line|track)/,
     /(no|zero|poor|less|more|lacks?|los[eit]\w*|struggl\w* for|breaks?|brakes) (of |rear )?(grip|traction)/,
     /(steps?|stepping|slides?|spins?|spinning) out|wheel ?spin/,
-    /skid|squirrel|(not|never) (stay|stick) ~ ground|all over the (place|shop|trail)|danc(es|ing)/,
-    /(not|never) (grip|hook up|dig in)|tracks? (badly|poorly)/,
+    /skid|squirrel|not (stay|stick) ~ ground|all over the (place|shop|trail)|danc(es|ing)/,
+    /not (grip|hook up|dig in)|tracks? (badly|poorly)/,
     /los\w* contact|(rear|back) ~ (drift|slid|slip|wash|breaks? (away|loose))/,
   ]),
   supersededBy: [

@@ -11,7 +11,7 @@ const SOFTEN_SPRING: CandidateChange = {
 
 const REDUCE_RAMP: CandidateChange = {
   type: "lessProgression",
-  when: ["travelUnused", "unusedTravel", "manySpacers"],
+  when: ["travelUnused", "manySpacers"],
   unless: ["travelFull", "bottoming", "fewSpacers"],
   reason: "The spring ramps up so steeply that you ride against it with travel to spare.",
 };
@@ -33,7 +33,7 @@ export const SMALL_BUMP_HARSHNESS: Symptom = {
     /(feel|felt|transmit)\w* (every|everything|all the)/,
     /(more|better|improve) ~ (small bump|sensitiv|supple|complian)/,
     /small bump ~ (could be better|lacking|poor|bad|terrible|rubbish)/,
-    /(not|barely|hardly) (mov|react|respond|work|do anything) ~ (small|little)/,
+    /(not|hardly) (mov|react|respond|work|do anything) ~ (small|little)/,
     /ignores ~ (small|little)/,
     /only (mov|work|react) ~ big/,
   ]),
@@ -54,10 +54,10 @@ export const SORE_HANDS: Symptom = {
   end: "fork",
   otherEndSymptom: "tooFirm",
   phrases: compilePhrases([
-    /(hand|arm|forearm|wrist|finger|palm)s?\b ~ (hurt|ach(e|ing)|sore|numb|pain|cramp|tired|fatigue|tingl|burn)/,
-    /(hand|arm|forearm|wrist)s?\b ~ (kill|wreck|dead|done|destroy|hammer|beat|batter|pump|blow|cooked|toast|fried|shot|scream|die|dying)/,
-    /(sore|numb|aching|tired|dead|kill|wreck|hurt|destroy|pain in|batter)\w* (my |the )?(hand|arm|forearm|wrist)s?\b/,
-    /armpump|claw hand|(barely|hardly|not) hold (on|the bars)/,
+    /ARMS ~ (hurt|ach(e|ing)|sore|numb|pain|cramp|tired|fatigue|tingl|burn)/,
+    /ARMS ~ (kill|wreck|dead|done|destroy|hammer|beat|batter|pump|blow|cooked|knackered|toast|fried|shot|scream|die|dying)/,
+    /(sore|numb|aching|tired|dead|kill|wreck|hurt|destroy|pain in|batter)\w* (my |the )?ARMS/,
+    /armpump|claw hand|(hardly|not) hold (on|the bars)/,
   ]),
   supersededBy: ["packing", "coldWeather", "kickback", "bigHitHarshness", "bottoming"],
   questions: ["sag", "dive", "travel"],
@@ -73,14 +73,7 @@ export const SORE_HANDS: Symptom = {
     // Less air is worse for a fork that rides low, so it needs a sign that the spring is too firm.
     {
       ...SOFTEN_SPRING,
-      when: [
-        "holdsHeight",
-        "travelUnused",
-        "unusedTravel",
-        "harshness",
-        "firmSpringLikely",
-        "springRaised",
-      ],
+      when: ["holdsHeight", "travelUnused", "harshness", "firmSpringLikely", "springRaised"],
       unless: ["sagCorrect", "manySpacers", ...CHANGE_TYPES.softerSpring.contraindications],
     },
     REDUCE_RAMP,
@@ -96,14 +89,14 @@ export const SORE_HANDS: Symptom = {
 export const TOO_FIRM: Symptom = {
   id: "tooFirm",
   phrases: compilePhrases([
-    /(feels?|seems?|way|much|got) (firmer|stiffer|harder)|(firmer|stiffer) than|over ?sprung/,
+    /(feels?|seems?|way|much|got) (firmer|stiffer|harder)(?! than mine)|(firmer|stiffer) than(?! mine)|over ?sprung/,
     /(want|need|make|like) ~ (softer|plusher|smoother|more comfort)|soften/,
-    /(hardly|barely) (moves|compresses|budges)|spring ~ too (heavy|strong)/,
+    /spring ~ too (heavy|strong)/,
     /(sit|rid|feel)\w* (too |really |very )(high|tall)/,
-    /(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lbs?|stone)\b|set up for ~ heavier/,
+    /(lost|dropped|shed) (\w+ ){0,2}(weight|kg|lb|stone)\b|set up for ~ heavier/,
     /takes ~ (hit|whack|drop) (before|to)/,
-    /(not|never|barely|hardly) (make it |get it to )?(move|compress|budge)\b(?! at all)/,
-    /over ?inflat|too much (air|pressure)|(hardly|barely) any (movement|give|travel)/,
+    /(not|hardly) (make it |get it to )?(moves?|compress(es)?|budges?)\b(?! at all)/,
+    /over ?inflat|too much (air|pressure)|hardly any (movement|give|travel)/,
   ]),
   impliedBy: [["harshness"], ["springRaised", "feelsWorse"]],
   supersededBy: [

@@ -18,7 +18,7 @@ const REDUCE_STEEP_RAMP: CandidateChange = {
 
 const SOFTEN_FIRM_SPRING: CandidateChange = {
   type: "softerSpring",
-  when: ["travelUnused", "unusedTravel", "firmSpringLikely", "springRaised"],
+  when: ["travelUnused", "firmSpringLikely", "springRaised"],
   unless: ["sagCorrect", "compressionClosed", ...CHANGE_TYPES.softerSpring.contraindications],
   reason: "It sounds too firm for you all the way through, so the spring comes first.",
 };
@@ -74,7 +74,7 @@ export const SQUARE_EDGE_KICK: Symptom = {
   otherEndSymptom: "bigHitHarshness",
   phrases: compilePhrases([
     /kick(s|ed|ing|y)\b(?! back| in\b(?! the))/,
-    /(hang|hung|hook)\w* up|(snag|catch|stall) ~ (square|edge|root|rock|ledge)/,
+    /(hang|hung|hook)\w* up|(snag|catch|caught|stall) ~ (square|edge|root|rock|ledge)/,
     /(hook|snag|hang)(s|ing|ging)? on|dragging an anchor|square wheel/,
   ]),
   supersededBy: ["packing", "bucking", "bottoming", "pedalStrikes", "pogo", "kickback"],

@@ -40,8 +40,8 @@ export const PEDAL_STRIKES: Symptom = {
   otherEndSymptom: "tooSoft",
   phrases: compilePhrases([
     /(pedal|crank|rock) ?strik|(not enough|no|more) (ground |pedal )clearance/,
-    /(pedals|cranks?|chainring|bash ?guard|bottom bracket|bb|motor) ~ (hit|clip|catch|smack|scrap|strik|smash|drag|clout|low)/,
-    /(hit|clip|catch|smack|scrap|strik|smash|bash|clout|bang|whack|tag|drag|ground)\w* (my |the |a )?(pedal|crank|chainring)/,
+    /(pedals|cranks?|chainring|bash ?guard|bottom bracket|bb|motor) ~ (HIT|drag|low)/,
+    /(HIT|(tag|drag|dig|ground)\w*) (my |the |a )?(pedal|crank|chainring)/,
   ]),
   questions: ["fault", "sag"],
   candidates: [

@@ -19,7 +19,7 @@ export const CORRECT_DEEP_SAG: CandidateChange = {
 export const KEEP_BOTTOMING_RESISTANCE: CandidateChange = {
   type: "moreProgression",
   when: ["needsSupport"],
-  unless: ["travelUnused", "unusedTravel", "neverBottoms", "manySpacers"],
+  unless: ["travelUnused", "neverBottoms", "manySpacers"],
   reason: "More ramp at the end stops the softer spring from running through its travel.",
 };
 

@@ -1,7 +1,7 @@
 import type { Component, RidingStyle } from "../../../records/index.ts";
 import { calculateSagPercent, getTargetSagPercent } from "../../../sag/index.ts";
 import type { FactId } from "../observation-ids.ts";
-import { compilePhrases, findMentions } from "./phrases.ts";
+import { compilePhrases, findMentions, type Mention } from "./phrases.ts";
 
 /** A sag or travel figure in the user's text. */
 interface Measurement {
@@ -28,38 +28,35 @@ const SPECIFICATION_SUFFIX = /^ (?:travel )?(?:fork|shock|stroke|bike|hardtail)\
 const REMAINDER_SUFFIX = /^(?: \w+){0,3} (?:left|unused|untouched|spare)\b/;
 
 const SPRING_CHANGE =
-  /\b(?:from|was|at|had|ran) (?<from>[4-9]\d|[1-7]\d\d)\b\D{0,24}\b(?:to|now|tried) \D{0,12}(?<to>[4-9]\d|[1-7]\d\d)\b(?! (?:mm|percent|kg|kilo|lbs|fork|travel))/;
+  /\b(?:from|was|at|had|ran) (?<from>[4-9]\d|[1-7]\d\d)\b\D{0,24}\b(?:to|now|tried) \D{0,12}(?<to>[4-9]\d|[1-7]\d\d)\b(?! (?:mm|percent|kg|lb|fork|travel))/;
 
 /** Returns whether the topic word nearest to the figure, in its sentence, is sag or travel. */
 function findTopic(
   text: string,
-  startIndex: number,
-  endIndex: number,
+  topics: readonly RegExpExecArray[],
+  figure: Mention,
 ): "sag" | "travel" | undefined {
-  const nearestTopic = [...text.matchAll(TOPIC)]
-    .map((match) => ({
-      isSag: match.groups?.sag !== undefined,
-      separator:
-        match.index < startIndex
-          ? text.slice(match.index + match[0].length, startIndex)
-          : text.slice(endIndex, match.index),
-      isBefore: match.index < startIndex,
-    }))
-    .filter(
-      ({ separator, isBefore }) => !(isBefore ? /\n| only / : /\n|,| and | but /).test(separator),
-    )
-    .sort((left, right) => left.separator.length - right.separator.length)[0];
-  if (!nearestTopic) return undefined;
-  return nearestTopic.isSag ? "sag" : "travel";
+  const previous = topics.findLast(({ index }) => index < figure.index);
+  const next = topics.find(({ index }) => index > figure.index);
+  const textBefore = previous ? text.slice(previous.index + previous[0].length, figure.index) : "";
+  const textAfter = text.slice(figure.index + figure.text.length, next?.index);
+
+  const before = /\n| only /.test(textBefore) ? undefined : previous;
+  const after = /\n|,| and | but /.test(textAfter) ? undefined : next;
+  const nearest = textAfter.length < textBefore.length ? (after ?? before) : (before ?? after);
+  if (!nearest) return undefined;
+  return nearest.groups?.sag ? "sag" : "travel";
 }
 
 /** `text` is the result of `normalizeText`. Targets and specifications are not measurements. */
 export function findMeasurements(text: string): Measurement[] {
-  return findMentions(text, FIGURE).flatMap(({ index, text: figure, status }): Measurement[] => {
+  const topics = [...text.matchAll(TOPIC)];
+  return findMentions(text, FIGURE).flatMap((mention): Measurement[] => {
+    const { index, text: figure, status } = mention;
     const prefix = text.slice(0, index);
     const suffix = text.slice(index + figure.length);
     const unit = figure.endsWith("mm") ? "mm" : "percent";
-    const topic = findTopic(text, index, index + figure.length);
+    const topic = findTopic(text, topics, mention);
     if (!topic || TARGET_PREFIX.test(prefix)) return [];
     if (unit === "mm" && SPECIFICATION_SUFFIX.test(suffix)) return [];
 

@@ -1,12 +1,12 @@
 import { expect, it } from "vitest";
 
 import type { TuneEnd } from "../../../records/index.ts";
-import { findNamedEnd } from "./named-end.ts";
+import { createEndResolver } from "./named-end.ts";
 import { normalizeText } from "./normalize-text.ts";
 
 function findHarshEnd(userText: string, selectedEnd: TuneEnd = "both") {
   const text = normalizeText(userText);
-  return findNamedEnd(text, text.indexOf("harsh"), selectedEnd);
+  return createEndResolver(text, selectedEnd)(text.indexOf("harsh"));
 }
 
 it.each([
@@ -14,7 +14,7 @@ it.each([
   ["harsh at the front", "fork"],
   ["my Lyrik is harsh", "fork"],
   ["fork dives and the rear is harsh", "shock"],
-  ["fork is fine. harsh though", null],
+  ["fork is fine. harsh though", "shock"],
   ["harsher than the fork", null],
   ["front and rear are harsh", null],
   ["got back home, it was harsh", null],

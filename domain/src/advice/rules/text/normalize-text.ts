@@ -11,6 +11,7 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/&/g, " and "],
   [/(\d)[.,]\d+/g, "$1"],
   [/(\d)([a-z])/g, "$1 $2"],
+  [/(\d) pounds?\b/g, "$1 lb"],
   // "Less air?" proposes a change and does not report one.
   [
     /([.,!?] )((?:more|less|lower|faster|slower|softer|firmer) [a-z ]{0,24}\?)/g,
@@ -21,7 +22,7 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/[^a-z0-9,\n]+/g, " "],
   [/ ?\n ?/g, "\n"],
   [/\b(arse|ass|tail) end\b/g, "rear"],
-  [/\b(oring|zip ?tie|(travel|sag|rubber) (ring|band)|travel indicator)\b/g, "o ring"],
+  [/\b(o ?rings?|zip ?tie|(travel|sag|rubber) (ring|band)|travel indicator)\b/g, "o ring"],
   [/\bfront (shock|suspension)\b/g, "fork"],
   [/\b(fork|front) (and |or )?(the )?(shock|rear)\b|\bfront (and|or|to) (back|rear)\b/g, "both"],
   [/\b(shock|rear) (and|or) (the )?(fork|front)\b/g, "both"],
@@ -37,6 +38,13 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     /\b(backwards? and forwards?|forwards? and back(wards?)?|fore (and )?aft|to and fro)\b/g,
     "back and forth",
   ],
+  // A count from one end of a dial says that the dial is near that end only when it is small.
+  [
+    /\b([0-3]|one|two|three) (clicks? )?(\w+ )?from (fully? )?(?=closed|open|slow|fast)/g,
+    "nearly ",
+  ],
+  [/\b(\d+|clicks) (\w+ )?from (fully? )?(closed|open|slow|fast)\w*/g, "$1"],
+  [/\bno longer (?!work|mov)/g, "not "],
   [/\bno odds\b/g, "no difference"],
   [/\b(nowt|(sod|bugger|naff|f|fuck) all|sweet fa|zilch)\b/g, "nothing"],
   [/\bsuper (?!deluxe)/g, "really "],
@@ -46,12 +54,12 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   ],
   [/\bnot (firm|stiff|hard|supportive) enough\b/g, "too soft"],
   [/\bnot (soft|plush) enough\b/g, "too firm"],
-  [/\b(rebound (?:is )?)not (fast|quick) enough\b/g, "$1too slow"],
+  [/\b(rebound (?:is )?)not fast enough\b/g, "$1too slow"],
   // "I wish it wouldn't dive" says that it does.
   [/\bwish (it|the \w+) not\b/g, "$1"],
   // "Tried less air but it dived" and "any softer and it dives" describe another setting.
   [
-    /\b(?:tried|any) ((?:\w+ ){0,3}(?:air|pressure|psi|softer|firmer))(?: ,)? (?:and|but) (?:then )?(it|its)(?: just)?\b/g,
+    /\b(?:tried|any) ((?:\w+ ){0,3}(?:air|pressure|psi|softer|firmer))(?: \w+){0,3}(?: ,)? (?:and|but) (?:then )?(it|its)(?: just)?\b/g,
     "if i go $1 $2",
   ],
   // "The dive has gone" denies the symptom.
@@ -59,6 +67,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     /\b((?:div|bottom|bob|buck|harsh|chatter|wallow|bounc|pack)\w*) (?:is |has )?(?:gone|stopped)\b/g,
     "no $1",
   ],
+  // "Never bottoms on the flat" does not deny that it bottoms elsewhere.
+  [/\bnot bottom\w* (out )?(?=on |in |before)/g, "fine "],
   // "no oil, leaks or noises" is one negated list.
   [/\b(no \w+) , (?=\w+ or )/g, "$1 or "],
   // "20 percent front 30 percent rear" is two clauses.

@@ -12,6 +12,14 @@ describe("compilePhrases", () => {
     expect(listStatuses("coil", /oil/)).toEqual([]);
   });
 
+  it("expands a word class", () => {
+    expect(listStatuses("my wrists hurt", /ARMS hurt/)).toEqual(["present"]);
+  });
+
+  it("throws on an unknown word class", () => {
+    expect(() => compilePhrases([/LEGS hurt/])).toThrow("no class named LEGS");
+  });
+
   it.each([
     { text: "oil is now slowly leaking", matchCount: 1 },
     { text: "oil was changed last week, tyre leaks", matchCount: 0 },
@@ -27,6 +35,7 @@ describe("findMentions", () => {
     "it won't stop bottoming",
     "not harsh, but it bottoms",
     "no matter what I do it bottoms",
+    "I don't like how it bottoms",
     "how to stop it bottoming",
     "tried more air but it still bottoms",
     "it was bottoming and still does now",
@@ -37,6 +46,7 @@ describe("findMentions", () => {
   it.each([
     "never bottoms",
     "doesn't dive or bottom",
+    "it's not like it bottoms",
     "bottom out is fine",
     "the bottoming has gone",
     "a token cured the bottoming",
@@ -47,6 +57,9 @@ describe("findMentions", () => {
   it.each([
     "I don't want it to bottom",
     "added air to stop it bottoming",
+    "I don't like bottoming",
+    "reviews say this frame bottoms",
+    "my last bike bottomed",
     "any softer and it bottoms",
     "it was bottoming, now it's harsh",
   ])("reads %j as hypothetical", (text) => {

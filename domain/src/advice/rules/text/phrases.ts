@@ -1,8 +1,9 @@
-const NEGATOR =
-  "(?:not|never|no|nor|neither|hardly|barely|rarely|zero|nothing|stopped|cured|fixed|solved)";
-const WORD_GAP = String.raw`\w*(?: (?!(?:not|never|no|but)\b)\w+){0,4}? `;
+import { WORD_CLASSES } from "./word-classes.ts";
+
+const NEGATOR = "(?:not|no|nor|neither|hardly|zero|nothing|stopped|cured|fixed|solved)";
+const WORD_GAP = String.raw`\w*(?: (?!(?:not|no|but)\b)\w+){0,4}? `;
 const PRAISE =
-  "(?:fine|ok|okay|good|great|perfect|lovely|amazing|brilliant|mint|ace|plush|supple|smooth|nice|nicely|sorted|unreal|superb|excellent|awesome|dialled|dialed|spot on|happy|loves? it|no problem|not (?:an|a|the) (?:issue|problem))";
+  "(?:fine|ok|good|great|perfect|lovely|amazing|brilliant|mint|ace|plush|supple|smooth|nice|nicely|sorted|unreal|superb|excellent|awesome|dialled|spot on|happy|loves? it|no problem|not (?:an|a|the) (?:issue|problem))";
 
 const CLAUSE_BOUNDARY = /\n|,|\b(?:but|and|so|because|then|now|yet|though|just|only|when|until)\b/;
 /** A negator reaches three words ahead, but not past a preposition: "no grip on small bumps". */
@@ -11,18 +12,20 @@ const NEGATION = new RegExp(
 );
 /** Negators that leave the statement true: "won't stop bottoming". */
 const FALSE_NEGATION =
-  /\b(?:not (?:\w+ ){0,3}(?:stop|fix|cure|rid|why|without)|not like|no (?:matter|idea)|(?:not|never) used? to|nothing (?:stops|fixes|helps))\b|\bstill $/;
+  /\b(?:not (?:\w+ ){0,3}(?:stop|fix|cure|rid|why|without)|(?<!its )not like (?:how|that|the|it|my)|no (?:matter|idea)|not used? to|nothing (?:stops|fixes|helps))\b|\bstill $/;
 const FEAR =
-  /\b(?:not (?:want|wanna|fancy)|rather not|scared|afraid|worried|avoid|risk|in case|hate (?!how|that|the|it))|\bwithout(?: \w+){0,3} $/;
+  /\b(?:not (?:want|fancy)|rather not|scared|afraid|worried|avoid|risk|in case|(?:hate|not like) (?!how|that|the|it|my))|\bwithout(?: \w+){0,3} $/;
 /** "Added air to stop it bottoming" reports a solved problem, but "how to stop it bottoming" does not. */
 const PURPOSE =
   /(?<!\b(?:how|want|need|try|trying|like|way|do|change|adjust|tips) )\bto (?:stop|prevent|fix|cure|keep \w+ (?:off|from))(?: \w+){0,3} $/;
 /** A change that the user only considers, or what such a change would cause. */
 const SUPPOSITION =
   /\b(?:(?:should|shall) i (?!be )|do i need|thinking (?:of|about)|if i (?:\w+ ){0,4}(?:soft|firm|air|pressure|psi|pump it))/;
-/** In "it was harsh, now it dives", the first symptom belongs to an earlier setting or bike. */
-const PAST_PREFIX =
-  /\b(?:was|were|used to|(?:old|last|previous) (?:fork|shock|bike|one))(?: \w+){0,2} $/;
+/** What is said of another bike, or by people who have not ridden this one. */
+const HEARSAY =
+  /\b(?:(?:everyone|people|reviews?|forums?) (?:says?|said|reckons?)|been told|(?<!than my |to my )(?:last|previous|other) (?:fork|shock|bike)|(?:came|coming) from an?)\b/;
+/** In "it was harsh, now it dives", the first symptom belongs to an earlier setting. */
+const PAST_PREFIX = /\b(?:was|were|used to|old (?:fork|shock|bike|one))(?: \w+){0,2} $/;
 const PRESENT_SUFFIX = /^(?![^]*\b(?:still|too$|as well|worse)\b)[^]*\b(?:now|this one)\b/;
 const PRAISE_BEFORE = new RegExp(
   String.raw`\b(?:${PRAISE}(?: enough)? (?:on|over|in|at|through|with|for)(?: \w+){0,2}|(?:soaks|eats|tracks|handles)(?: up)?(?: the)?|used to(?: be)?) $`,
@@ -43,12 +46,22 @@ export interface Mention {
   status: "present" | "absent" | "hypothetical";
 }
 
+function expandWordClasses(source: string): string {
+  return source.replace(/[A-Z]{3,}/g, (name) => {
+    const wordClass = WORD_CLASSES[name];
+    if (!wordClass) throw new Error(`WORD_CLASSES has no class named ${name}`);
+    return `(?:${wordClass.source})`;
+  });
+}
+
 /**
  * Joins patterns for normalized text into one. A pattern matches from the start of a word and may
  * end inside one. " ~ " stands for the rest of a word and up to four more words that are not negators.
  */
 export function compilePhrases(patterns: readonly RegExp[]): RegExp {
-  const alternatives = patterns.map(({ source }) => source.replaceAll(" ~ ", WORD_GAP));
+  const alternatives = patterns.map(({ source }) =>
+    expandWordClasses(source).replaceAll(" ~ ", WORD_GAP),
+  );
   return new RegExp(String.raw`\b(?:${alternatives.join("|")})`, "gm");
 }
 
@@ -65,7 +78,7 @@ export function isPraised(text: string, startIndex: number, endIndex: number): b
 function getMentionStatus(text: string, startIndex: number, endIndex: number): Mention["status"] {
   const clausePrefix = getClausePrefix(text, startIndex);
   if (FALSE_NEGATION.test(clausePrefix)) return "present";
-  if ([FEAR, PURPOSE, SUPPOSITION].some((pattern) => pattern.test(clausePrefix)))
+  if ([FEAR, PURPOSE, SUPPOSITION, HEARSAY].some((pattern) => pattern.test(clausePrefix)))
     return "hypothetical";
   if (PAST_PREFIX.test(clausePrefix) && PRESENT_SUFFIX.test(text.slice(endIndex)))
     return "hypothetical";
