@@ -23,7 +23,8 @@ function getFact(facts: CaseValues, name: string, end: SuspensionKind): unknown 
 function findFaultReply(facts: CaseValues): string | undefined {
   const fault = FAULT_REPLIES.find(({ fact, faultValue }) => facts[fact] === faultValue);
   if (fault) return fault.reply;
-  return FAULT_REPLIES.some(({ fact }) => fact in facts) ? "None of these" : undefined;
+  // "No visible oil" alone does not rule out the other faults.
+  return FAULT_REPLIES.every(({ fact }) => fact in facts) ? "None of these" : undefined;
 }
 
 function findSagReply(facts: CaseValues, end: SuspensionKind): string | undefined {

@@ -56,7 +56,12 @@ describe("buildCaseReply", () => {
     ],
     ["travel:fork", { bottomsOut: "never" }, "The fork never bottoms out."],
     ["fault", { losesAir: true }, "Losing air"],
-    ["fault", { oilVisible: false }, "None of these"],
+    ["fault", { oilVisible: false }, "Not sure"],
+    [
+      "fault",
+      { oilVisible: false, losesAir: false, adjustersHaveEffect: true, suddenOnset: false },
+      "None of these",
+    ],
     ["sag:fork", { oilVisible: true }, "Not sure"],
   ])("answers %s from %j", (questionId, facts, expectedReply) => {
     expect(buildCaseReply(buildCase({ end: "both", facts }), { questionId, text: "" })).toBe(
