@@ -39,7 +39,7 @@ export const BASELINE_PROMPT = `${INTRODUCTION}
 
 Give a starting setup for this rider's weight with gear, riding style and terrain that reaches each "targetSagPercent".
 
-Each adjuster's "value" is the calculated starting point. When "springBasis" is "chart", the pressure comes from the manufacturer's chart: keep it. Otherwise it is an estimate that you may move by up to 15 %. Change a dial or the spacers only when the damper, style or terrain gives a reason. A firmer spring needs more rebound damping. Leave climb switches and lockouts open.
+Each adjuster's "value" is the calculated starting point. When "springBasis" is "chart", the pressure comes from the manufacturer's chart: keep it. Otherwise it is an estimate that you may move by up to 15 %. Keep the spacers. Change a dial only when the damper, style or terrain gives a reason. A firmer spring needs more rebound damping. Leave climb switches and lockouts open.
 
 # Reply
 
