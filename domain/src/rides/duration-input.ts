@@ -1,3 +1,5 @@
+import { NUMBER_LIMITS } from "../records/index.ts";
+
 const NUMBER = String.raw`(\d+\.?\d*|\.\d+)`;
 const HOURS = `(?:${NUMBER} ?(?:h|hrs?|hours?))`;
 /** Minutes may omit their unit, as in "1h30". */
@@ -6,6 +8,7 @@ const SECONDS = `(?:${NUMBER} ?(?:s|secs?|seconds?))`;
 const SEPARATOR = String.raw`[.:]? ?(?:and )?`;
 
 const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
+const MINUTES_SECONDS_PATTERN = /^\d+:[0-5]\d$/;
 const CLOCK_PATTERN = /^(\d*)[: ]([0-5]?\d)(?::([0-5]\d))? ?(?:h|hrs?|hours?)?$/;
 const UNITS_PATTERN = new RegExp(
   `^(?:${HOURS}${SEPARATOR})?(?:${MINUTES}${SEPARATOR})?${SECONDS}?$`,
@@ -29,5 +32,9 @@ export function parseDurationInput(input: string): number | null {
   const match = CLOCK_PATTERN.exec(text) ?? UNITS_PATTERN.exec(text);
   if (!match) return null;
   const [, hours = 0, minutes = 0, seconds = 0] = match;
-  return Math.round(Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds));
+  const durationSec = Math.round(Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds));
+  // A bike computer's "45:10" is too long as hours and minutes, so it is minutes and seconds.
+  const isMinutesAndSeconds =
+    durationSec > NUMBER_LIMITS.durationSec.max && MINUTES_SECONDS_PATTERN.test(text);
+  return isMinutesAndSeconds ? durationSec / 60 : durationSec;
 }
