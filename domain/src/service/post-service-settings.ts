@@ -4,7 +4,7 @@ import type { VisitTarget } from "./visit-patches.ts";
 
 /**
  * Lists the current settings to restore on a fork or shock serviced on `date`. The list is empty
- * for an edited visit, and once the bike has been ridden since.
+ * for an edited visit, and once the bike has been ridden or its setup changed since.
  */
 export function listPostServiceSettings(
   { records, component, originalVisit }: VisitTarget,
@@ -12,6 +12,9 @@ export function listPostServiceSettings(
   now: Date,
 ): AdjusterSetting[] {
   const doneAt = resolveServiceTimestamp(date, now);
-  if (originalVisit || records.rides.some(({ startAt }) => startAt >= doneAt)) return [];
+  const hasLaterUse =
+    records.rides.some(({ startAt }) => startAt >= doneAt) ||
+    records.setupActivations.some(({ activatedAt }) => activatedAt > doneAt);
+  if (originalVisit || hasLaterUse) return [];
   return listAdjusterSettings(component, findCurrentSetup(records)?.values ?? []);
 }

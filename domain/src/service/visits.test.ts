@@ -143,6 +143,12 @@ describe("listPostServiceSettings", () => {
     expect(settings.map(({ value }) => value)).toEqual([86, 1, 10, 5, 6, 5]);
   });
 
+  it("lists nothing for a service dated before the current setup", () => {
+    const target = { records: { ...trackedBike, rides: [] }, component: buildFork() };
+
+    expect(listPostServiceSettings(target, new Date("2025-06-10"), now)).toEqual([]);
+  });
+
   it("lists nothing once the bike has been ridden since the service", () => {
     const records = { ...trackedBike, rides: [buildRide({ startAt: "2026-06-20T09:00:00.000Z" })] };
 
