@@ -1,14 +1,11 @@
 import type { Component, Setup } from "../records/index.ts";
+import { listSuspension } from "../setup/index.ts";
 
 /** Lists the components that `setup` has values for, fork first, retired ones included. */
 export function listSetupComponents(components: readonly Component[], setup: Setup): Component[] {
-  const setupComponents = components.filter(({ id }) =>
+  return listSuspension(components).filter(({ id }) =>
     setup.values.some(({ componentId }) => componentId === id),
   );
-  return [
-    ...setupComponents.filter(({ kind }) => kind === "fork"),
-    ...setupComponents.filter(({ kind }) => kind === "shock"),
-  ];
 }
 
 /** Leaves out a component that was removed before `startAt`, because the ride did not use its values. */

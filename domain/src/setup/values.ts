@@ -1,5 +1,6 @@
-import type { Adjustment } from "../adjusters/index.ts";
+import { readSetupValue, type Adjustment } from "../adjusters/index.ts";
 import type {
+  Adjuster,
   AdjusterReference,
   BikeRecords,
   Change,
@@ -19,6 +20,17 @@ export function findSetupValue(
 ): number | undefined {
   return values.find((value) => isSameAdjuster(value, { componentId, adjuster: adjusterName }))
     ?.value;
+}
+
+/** Returns the value on the adjuster's current scale, which a correction may have changed since. */
+export function findAdjusterValue(
+  values: readonly SetupValue[],
+  componentId: string,
+  adjuster: Adjuster,
+): number | undefined {
+  const reference = { componentId, adjuster: adjuster.name };
+  const setupValue = values.find((value) => isSameAdjuster(value, reference));
+  return setupValue && readSetupValue(adjuster, setupValue);
 }
 
 /** Returns `values` with each of `replacements` overwriting the value of its adjuster, or added. */
@@ -43,19 +55,25 @@ export function resolveChange(
   return { component, adjuster, from: change.from, to: change.to };
 }
 
+/** Lists the forks, then the shocks, retired ones included. */
+export function listSuspension(components: readonly Component[]): Component[] {
+  return [
+    ...components.filter(({ kind }) => kind === "fork"),
+    ...components.filter(({ kind }) => kind === "shock"),
+  ];
+}
+
 /** Lists the adjusters that have a value in both setups and differ, fork first. */
 export function diffSetupValues(
   components: readonly Component[],
   fromValues: readonly SetupValue[],
   toValues: readonly SetupValue[],
 ): Adjustment[] {
-  const forks = components.filter(({ kind }) => kind === "fork");
-  const shocks = components.filter(({ kind }) => kind === "shock");
   const adjustments: Adjustment[] = [];
-  for (const component of [...forks, ...shocks]) {
+  for (const component of listSuspension(components)) {
     for (const adjuster of component.adjusters) {
-      const from = findSetupValue(fromValues, component.id, adjuster.name);
-      const to = findSetupValue(toValues, component.id, adjuster.name);
+      const from = findAdjusterValue(fromValues, component.id, adjuster);
+      const to = findAdjusterValue(toValues, component.id, adjuster);
       if (from !== undefined && to !== undefined && from !== to)
         adjustments.push({ component, adjuster, from, to });
     }
