@@ -1,4 +1,5 @@
 import {
+  applyCorrection,
   isSuspensionKind,
   listReplacementSettings,
   type ComponentFields,
@@ -41,7 +42,7 @@ function CorrectionForm({ records, component }: { records: BikeRecords; componen
   const bikeYear = records.bike.year;
   const isSuspension = isSuspensionKind(original.kind);
   const listReplacements = (fields: ComponentFields) =>
-    listReplacementSettings(records, user, original, { ...original, ...fields });
+    listReplacementSettings(records, user, applyCorrection(original, fields));
 
   const steps: FormStep<CorrectionValues>[] = [
     {

@@ -40,7 +40,7 @@ export function CorrectionNotice({ original, fields, replacementSettings }: Corr
       {settingNames.length > 0 && (
         <Notice
           title="Your setup changes too"
-          text={`It gets a starting value for ${settingNames.join(", ")}. You’ll check it against your bike next.`}
+          text={`It gets a new value for ${settingNames.join(", ")}. You’ll check it against your bike next.`}
         />
       )}
     </>

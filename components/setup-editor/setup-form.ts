@@ -1,9 +1,5 @@
-import { clampToRange } from "@detent/domain/adjusters";
-import {
-  convertAdjusterValue,
-  listEditableSettings,
-  type ComponentSetting,
-} from "@detent/domain/bikes";
+import { clampToRange, convertAdjusterValue } from "@detent/domain/adjusters";
+import { listEditableSettings, type ComponentSetting } from "@detent/domain/bikes";
 import {
   listInstalledSuspension,
   type Adjuster,

@@ -48,7 +48,7 @@ function getConclusionTitle({ records, session, conclusion }: ConclusionProps): 
 
 /** Consecutive changes with the same reason show it once, below the last. */
 function ProposedChanges({ records, session, conclusion }: ConclusionProps) {
-  const adjustments = listProposedAdjustments(records.components, session);
+  const adjustments = listProposedAdjustments(records, session);
   return (
     <>
       {adjustments.map((adjustment, index) => (

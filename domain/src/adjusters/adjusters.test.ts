@@ -60,6 +60,8 @@ describe("formatInstruction", () => {
   it.each([
     ["2 clicks anticlockwise, softer", buildAdjuster(), 5, 7],
     ["1 click clockwise, firmer", CENTER_ZERO_DIAL, -1, 0],
+    ["2 clicks clockwise, firmer", buildAdjuster({ direction: "from open" }), 5, 7],
+    ["1 click anticlockwise, faster", buildAdjuster({ role: "lsr", direction: "from open" }), 5, 4],
     ["0.5 turns clockwise, slower", TURN_KNOB, 2, 1.5],
     ["Move it to Medium, firmer", LEVER, 0, 1],
     ["Fit a 475 lb/in spring, firmer", COIL, 450, 475],

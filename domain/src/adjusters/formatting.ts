@@ -1,4 +1,4 @@
-import type { Adjuster } from "../records/index.ts";
+import { COMPONENT_KIND_LABELS, type Adjuster, type Component } from "../records/index.ts";
 import { formatMagnitude, formatNumber, type PressureUnit } from "../units/index.ts";
 import { ADJUSTER_ROLE_DETAILS } from "./roles.ts";
 
@@ -9,6 +9,11 @@ export function formatAdjusterTitle(adjuster: Adjuster): string {
   return ABBREVIATED_NAMES.includes(adjuster.name)
     ? ADJUSTER_ROLE_DETAILS[adjuster.role].title
     : adjuster.name;
+}
+
+/** Returns "Fork high-speed compression". */
+export function formatAdjusterLabel({ kind }: Component, adjuster: Adjuster): string {
+  return `${COMPONENT_KIND_LABELS[kind]} ${lowercaseFirstWord(formatAdjusterTitle(adjuster))}`;
 }
 
 /** Formats a value without its unit: "7", "+2", "5.93" or "Firm". */

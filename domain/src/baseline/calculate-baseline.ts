@@ -1,4 +1,4 @@
-import { clampToRange } from "../adjusters/index.ts";
+import { buildSetupValue, clampToRange } from "../adjusters/index.ts";
 import { findFactorySpacerCount } from "../catalog/index.ts";
 import type { Adjuster, Component } from "../records/index.ts";
 import { calculateSagMm, findMainSpringAdjuster, getTargetSagPercent } from "../sag/index.ts";
@@ -56,11 +56,9 @@ export function calculateComponentBaseline(
 
   return {
     componentId: component.id,
-    values: component.adjusters.map((adjuster) => ({
-      componentId: component.id,
-      adjuster: adjuster.name,
-      value: clampToRange(adjuster, calculateValue(adjuster)),
-    })),
+    values: component.adjusters.map((adjuster) =>
+      buildSetupValue(component.id, adjuster, clampToRange(adjuster, calculateValue(adjuster))),
+    ),
     sagPercent,
     sagMm: calculateSagMm(component, sagPercent),
     isEstimate: spring.basis.kind !== "chart",

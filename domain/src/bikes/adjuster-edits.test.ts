@@ -61,6 +61,15 @@ describe("rebuildAdjusters", () => {
     expect(rebuilt.find(({ role }) => role === "lsr")).toMatchObject({ name: "LSR", max: 23 });
   });
 
+  it("keeps the name of a lever that the corrected damper has as a dial", () => {
+    const rebuilt = rebuildAdjusters(buildDefaultFork({ damper: "GRIP" }), GRIP2_FORK);
+
+    expect(rebuilt.find(({ role }) => role === "lsc")).toMatchObject({
+      name: "Compression",
+      unit: "clicks",
+    });
+  });
+
   it("drops both air chambers and the spacers when springType becomes coil", () => {
     const secondChambers = ADJUSTER_TEMPLATES.filter(({ role }) => role === "secondaryPressure");
     const fork = { ...UNKNOWN_FORK, adjusters: [...UNKNOWN_FORK.adjusters, ...secondChambers] };

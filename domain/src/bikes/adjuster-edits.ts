@@ -1,6 +1,7 @@
+import { hasSameCounting } from "../adjusters/index.ts";
 import { ADJUSTER_TEMPLATES, buildAdjusters, type ComponentDetails } from "../catalog/index.ts";
 import type { Adjuster, AdjusterRole, Component } from "../records/index.ts";
-import { hasSameRange, hasSameScale } from "./adjuster-ranges.ts";
+import { hasSameRange } from "./adjuster-ranges.ts";
 
 /** Adjusters as the user left them, with the details whose catalogue defaults they started from. */
 export type AdjusterSnapshot = ComponentDetails & Pick<Component, "adjusters">;
@@ -29,8 +30,8 @@ function hasUserRange(adjuster: Adjuster, defaults: readonly Adjuster[]): boolea
 
 /**
  * Returns the catalogue's adjusters for `details` with the user's edits in `snapshot` on top: added
- * and removed adjusters, and confirmed ranges. An adjuster whose scale is unchanged keeps its name,
- * so that setups and blocked changes still refer to it.
+ * and removed adjusters, and confirmed ranges. An adjuster whose role remains keeps its name, so
+ * that setups and blocked changes still refer to it.
  */
 export function rebuildAdjusters(
   snapshot: AdjusterSnapshot,
@@ -46,8 +47,9 @@ export function rebuildAdjusters(
     const isDefaultUnchanged =
       JSON.stringify(findByRole(oldDefaults, role)) === JSON.stringify(newDefault);
     if (isDefaultUnchanged) return existing;
-    if (!existing || !newDefault || !hasSameScale(existing, newDefault)) return newDefault;
-    return hasUserRange(existing, oldDefaults)
+    // Two adjusters with the role "other" need not do the same thing.
+    if (!existing || !newDefault || role === "other") return newDefault;
+    return hasSameCounting(existing, newDefault) && hasUserRange(existing, oldDefaults)
       ? { ...existing, location: newDefault.location }
       : { ...newDefault, name: existing.name };
   }

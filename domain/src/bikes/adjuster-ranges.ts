@@ -1,10 +1,9 @@
 import {
-  clampToRange,
   formatAdjusterSetting,
   formatAdjusterValue,
-  getOpenValue,
+  hasSameCounting,
+  hasSameScale,
   isRotaryAdjuster,
-  offsetValue,
 } from "../adjusters/index.ts";
 import type { Adjuster, NumberRange } from "../records/index.ts";
 import { formatCount, type PressureUnit } from "../units/index.ts";
@@ -23,34 +22,8 @@ export const ADJUSTER_RANGE_LIMITS: Record<Adjuster["unit"], NumberRange> = {
 
 const ROTARY_STEPS: Record<RotaryUnit, number> = { clicks: 1, turns: 0.25 };
 
-/** True when a value means the same on both adjusters. */
-export function hasSameScale(left: Adjuster, right: Pick<Adjuster, "unit" | "direction">): boolean {
-  return left.unit === right.unit && left.direction === right.direction;
-}
-
 export function hasSameRange(left: Adjuster, right: Adjuster): boolean {
-  return (
-    hasSameScale(left, right) &&
-    left.min === right.min &&
-    left.max === right.max &&
-    left.positionLabels?.join() === right.positionLabels?.join()
-  );
-}
-
-/** Fits a value of `original` to `corrected`. On another scale it keeps its share of the range from open. */
-export function convertAdjusterValue(
-  value: number,
-  original: Adjuster,
-  corrected: Adjuster,
-): number {
-  if (hasSameScale(original, corrected)) return clampToRange(corrected, value);
-  const originalSpan = Math.max(original.step, original.max - original.min);
-  const fraction = Math.abs(value - getOpenValue(original)) / originalSpan;
-  const offset = fraction * (corrected.max - corrected.min);
-  return clampToRange(
-    corrected,
-    offsetValue(corrected, getOpenValue(corrected), "increase", offset),
-  );
+  return hasSameScale(left, right) && left.min === right.min && left.max === right.max;
 }
 
 /** False for preload: its limit is the manufacturer's, and turning it to a stop can bind the coil. */
@@ -77,7 +50,7 @@ export function applyRotaryCount(
     return { ...confirmed, min: max - stepCount * step, max };
   }
   // A min above 0 leaves out a closed position that locks the damper.
-  const min = hasSameScale(adjuster, scale) ? adjuster.min : 0;
+  const min = hasSameCounting(adjuster, scale) ? adjuster.min : 0;
   return { ...confirmed, min, max: stepCount * step };
 }
 

@@ -1,6 +1,21 @@
-import type { Adjuster, NumberRange } from "../records/index.ts";
+import type { ComponentBaseline } from "../baseline/index.ts";
+import type { Adjuster, Component, NumberRange, SetupValue } from "../records/index.ts";
+import { findAdjusterValue } from "../setup/index.ts";
 import { ADJUSTER_RANGE_LIMITS } from "./adjuster-ranges.ts";
-import type { ComponentSetting } from "./settings.ts";
+import { listComponentSettings, type ComponentSetting } from "./settings.ts";
+
+/** Lists the baseline's settings. Where its spacer count is a guess, the current count stays. */
+export function listBaselineSettings(
+  component: Component,
+  { values, needsSpacerCount }: Pick<ComponentBaseline, "values" | "needsSpacerCount">,
+  currentValues: readonly SetupValue[],
+): ComponentSetting[] {
+  return listComponentSettings(component, values).map((setting) => {
+    if (!needsSpacerCount || setting.adjuster.role !== "spacers") return setting;
+    const fittedCount = findAdjusterValue(currentValues, component.id, setting.adjuster);
+    return { ...setting, value: fittedCount ?? setting.value };
+  });
+}
 
 /** An estimated max does not limit the count that is already fitted. */
 export function getFittedSpacerRange({ min, max, isEstimate }: Adjuster): NumberRange {

@@ -83,8 +83,8 @@ describe("buildCorrectComponentPatches", () => {
     name: "HSC",
     role: "hsc",
     direction: "from center",
-    min: -2,
-    max: 2,
+    min: -4,
+    max: 4,
   });
 
   it("creates no setup while the current values fit", () => {
@@ -102,23 +102,15 @@ describe("buildCorrectComponentPatches", () => {
     expect(findForkValue(records, "LSC")).toBe(8);
   });
 
-  it("restarts a value from the baseline when its scale changes", () => {
+  it("converts 5 from closed to -1 on a dial corrected to 4 either side of center", () => {
     const records = correctFork(buildBikeWithBaseline(), { adjusters: [centerZeroHsc] });
 
-    expect(findForkValue(records, "HSC")).toBe(0);
+    expect(findForkValue(records, "HSC")).toBe(-1);
   });
 
   it("keeps a blocked change while its scale is unchanged", () => {
     const records = correctFork(buildBikeOnTrial({ outcome: "worse" }), { travelMm: 150 });
 
     expect(listBlockedChanges(records)).toMatchObject([{ from: 5, to: 7 }]);
-  });
-
-  it("unblocks a change whose scale changes", () => {
-    const records = correctFork(buildBikeOnTrial({ outcome: "worse" }), {
-      adjusters: [centerZeroHsc],
-    });
-
-    expect(listBlockedChanges(records)).toEqual([]);
   });
 });

@@ -8,8 +8,7 @@ import {
   type PatchContext,
 } from "../sync/index.ts";
 import type { BikeFields, ComponentFields } from "./fields.ts";
-import { buildRescaledUnblockPatches } from "./rescaled-adjusters.ts";
-import { buildChildSetupPatches, listReplacementSettings } from "./settings.ts";
+import { applyCorrection, buildChildSetupPatches, listReplacementSettings } from "./settings.ts";
 
 export interface NewComponent {
   fields: ComponentFields;
@@ -86,14 +85,13 @@ export function buildCorrectComponentPatches(
   { original, fields }: { original: Component; fields: ComponentFields },
   context: PatchContext,
 ): Patch[] {
-  const corrected = { ...original, ...fields };
+  const corrected = applyCorrection(original, fields);
   const components = records.components.map((component) =>
-    component.id === original.id ? { ...component, ...fields } : component,
+    component.id === original.id ? { ...component, adjusters: corrected.adjusters } : component,
   );
-  const settings = listReplacementSettings(records, user, original, corrected);
+  const settings = listReplacementSettings(records, user, corrected);
   return [
-    ...buildChangedFieldPatches("component", original, fields),
-    ...buildRescaledUnblockPatches(records, [corrected]),
+    ...buildChangedFieldPatches("component", original, corrected),
     ...buildChildSetupPatches({ ...records, components }, "manual", settings, context),
   ];
 }

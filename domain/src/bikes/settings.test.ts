@@ -1,12 +1,7 @@
 import { expect, it } from "vitest";
 
 import { buildUser, FORK_ID, SHOCK_ID } from "@/test/builders/records";
-import {
-  applyPatches,
-  buildBikeOnTrial,
-  getSetup,
-  PATCH_CONTEXT,
-} from "@/test/builders/setup-history";
+import { applyPatches, getSetup, PATCH_CONTEXT } from "@/test/builders/setup-history";
 import {
   buildAdjuster,
   buildBikeWithBaseline,
@@ -16,7 +11,7 @@ import {
 } from "@/test/builders/suspension";
 
 import type { Adjuster, BikeRecords } from "../records/index.ts";
-import { diffSetupFromParent, findCurrentSetup, listBlockedChanges } from "../setup/index.ts";
+import { diffSetupFromParent, findCurrentSetup } from "../setup/index.ts";
 import { buildApplySettingsPatches, listEditableSettings } from "./index.ts";
 
 function applyForkSetting(records: BikeRecords, adjuster: Adjuster, value: number): BikeRecords {
@@ -51,14 +46,6 @@ it("omits the values of a removed component from the child", () => {
   const records = applyForkSetting(buildBikeWithBaseline({ components }), buildAdjuster(), 12);
 
   expect(getSetup(records, 1).values.map(({ componentId }) => componentId)).not.toContain(SHOCK_ID);
-});
-
-it("unblocks a change when its adjuster is recounted from the other end", () => {
-  const adjuster = buildAdjuster({ name: "HSC", role: "hsc", max: 8, direction: "from open" });
-
-  const records = applyForkSetting(buildBikeOnTrial({ outcome: "worse" }), adjuster, 1);
-
-  expect(listBlockedChanges(records)).toEqual([]);
 });
 
 it("fills the editable settings that have no value from the baseline", () => {

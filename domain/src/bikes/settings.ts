@@ -1,7 +1,8 @@
-import { clampToRange } from "../adjusters/index.ts";
+import { buildSetupValue, clampToRange, retainPreviousScales } from "../adjusters/index.ts";
 import { calculateBaseline } from "../baseline/index.ts";
 import {
   listInstalledSuspension,
+  type Adjuster,
   type BikeRecords,
   type Component,
   type SetupValue,
@@ -9,15 +10,15 @@ import {
 } from "../records/index.ts";
 import {
   buildApplySetupPatches,
+  findAdjusterValue,
   findCurrentSetup,
-  findSetupValue,
+  isSameAdjuster,
   listAdjusterSettings,
   mergeSetupValues,
   type AdjusterSetting,
 } from "../setup/index.ts";
 import { buildChangedFieldPatches, type Patch, type PatchContext } from "../sync/index.ts";
-import { hasSameScale } from "./adjuster-ranges.ts";
-import { buildRescaledUnblockPatches } from "./rescaled-adjusters.ts";
+import type { ComponentFields } from "./fields.ts";
 
 export interface ComponentSetting extends AdjusterSetting {
   componentId: string;
@@ -53,41 +54,48 @@ export function listEditableSettings(
   );
 }
 
+/** Returns `original` with `fields`. Each adjuster keeps the scales that its stored values are on. */
+export function applyCorrection(original: Component, fields: ComponentFields): Component {
+  const adjusters = fields.adjusters.map((adjuster) => {
+    const originalAdjuster = original.adjusters.find(({ name }) => name === adjuster.name);
+    return originalAdjuster ? retainPreviousScales(originalAdjuster, adjuster) : adjuster;
+  });
+  return { ...original, ...fields, adjusters };
+}
+
 /**
- * Lists a replacement for each value of the current setup that is missing, out of range or on
- * another scale once `original` becomes `corrected`. A component that is removed or has no values needs none.
+ * Lists a replacement for each value of the current setup that is missing, out of range or on a
+ * previous scale of `corrected`. A component that is removed or has no values needs none.
  */
 export function listReplacementSettings(
   records: BikeRecords,
   user: User,
-  original: Component,
   corrected: Component,
 ): ComponentSetting[] {
-  const settings = listComponentSettings(original, findCurrentSetup(records)?.values ?? []);
-  if (settings.length === 0 || original.removedAt !== null) return [];
-
-  const retainedValues = settings
-    .filter(({ adjuster }) =>
-      corrected.adjusters.some(
-        (other) => other.name === adjuster.name && hasSameScale(other, adjuster),
-      ),
-    )
-    .map(convertToSetupValue);
-  return listEditableSettings(corrected, retainedValues, user).filter((setting) =>
-    isValueChanged(setting, retainedValues),
+  const values = findCurrentSetup(records)?.values ?? [];
+  const hasValues = values.some(({ componentId }) => componentId === corrected.id);
+  if (!hasValues || corrected.removedAt !== null) return [];
+  return listEditableSettings(corrected, values, user).filter((setting) =>
+    isValueChanged(convertToSetupValue(setting), values),
   );
 }
 
-function isValueChanged(setting: ComponentSetting, values: readonly SetupValue[]): boolean {
-  return setting.value !== findSetupValue(values, setting.componentId, setting.adjuster.name);
+/** A new scale counts as a change, so that the current setup is always on the current scales. */
+function isValueChanged(newValue: SetupValue, values: readonly SetupValue[]): boolean {
+  const storedValue = values.find((value) => isSameAdjuster(value, newValue));
+  return storedValue?.value !== newValue.value || storedValue.scaleIndex !== newValue.scaleIndex;
 }
 
-export function convertToSetupValue({
-  componentId,
-  adjuster,
-  value,
-}: ComponentSetting): SetupValue {
-  return { componentId, adjuster: adjuster.name, value };
+export function convertToSetupValue(setting: ComponentSetting): SetupValue {
+  return buildSetupValue(setting.componentId, setting.adjuster, setting.value);
+}
+
+function findSetting(
+  settings: readonly ComponentSetting[],
+  { id }: Component,
+  { name }: Adjuster,
+): ComponentSetting | undefined {
+  return settings.find(({ componentId, adjuster }) => componentId === id && adjuster.name === name);
 }
 
 /**
@@ -101,25 +109,24 @@ export function buildChildSetupPatches(
   context: PatchContext,
 ): Patch[] {
   const currentValues = findCurrentSetup(records)?.values ?? [];
-  if (source === "manual" && !settings.some((setting) => isValueChanged(setting, currentValues)))
+  const values = listInstalledSuspension(records.components).flatMap((component) =>
+    component.adjusters.flatMap((adjuster) => {
+      const value =
+        findSetting(settings, component, adjuster)?.value ??
+        findAdjusterValue(currentValues, component.id, adjuster);
+      return value === undefined ? [] : buildSetupValue(component.id, adjuster, value);
+    }),
+  );
+  if (source === "manual" && !values.some((value) => isValueChanged(value, currentValues)))
     return [];
-
-  const mergedValues = mergeSetupValues(currentValues, settings.map(convertToSetupValue));
-  const values = listInstalledSuspension(records.components)
-    .flatMap((component) => listComponentSettings(component, mergedValues))
-    .map(convertToSetupValue);
   return buildApplySetupPatches(records, { source, values }, context);
 }
 
 function replaceAdjusters(component: Component, settings: readonly ComponentSetting[]): Component {
   const adjusters = component.adjusters.map(
-    (adjuster) =>
-      settings.find(
-        (setting) =>
-          setting.componentId === component.id && setting.adjuster.name === adjuster.name,
-      )?.adjuster ?? adjuster,
+    (adjuster) => findSetting(settings, component, adjuster)?.adjuster ?? adjuster,
   );
-  return { ...component, adjusters };
+  return applyCorrection(component, { ...component, adjusters });
 }
 
 /** Stores the ranges that `settings` correct, and applies a child setup with their values. */
@@ -129,15 +136,11 @@ export function buildApplySettingsPatches(
   settings: readonly ComponentSetting[],
   context: PatchContext,
 ): Patch[] {
-  const components = listInstalledSuspension(records.components);
+  const components = records.components.map((component) => replaceAdjusters(component, settings));
   return [
-    ...components.flatMap((component) =>
+    ...records.components.flatMap((component) =>
       buildChangedFieldPatches("component", component, replaceAdjusters(component, settings)),
     ),
-    ...buildRescaledUnblockPatches(
-      records,
-      components.map((component) => replaceAdjusters(component, settings)),
-    ),
-    ...buildChildSetupPatches(records, source, settings, context),
+    ...buildChildSetupPatches({ ...records, components }, source, settings, context),
   ];
 }

@@ -1,4 +1,4 @@
-import type { Adjustment } from "../adjusters/index.ts";
+import { buildSetupValue, type Adjustment } from "../adjusters/index.ts";
 import {
   listInstalledSuspension,
   type BikeRecords,
@@ -11,7 +11,7 @@ import {
   buildApplySetupPatches,
   diffSetupValues,
   findCurrentSetup,
-  findSetupValue,
+  isSameAdjuster,
   listAdjusterSettings,
   mergeSetupValues,
 } from "../setup/index.ts";
@@ -35,11 +35,13 @@ export interface RestorePlan {
 /** Lists the values of the components' present adjusters, limited to ranges that may have been corrected since. */
 function listApplicableValues(components: readonly Component[], setup: Setup): SetupValue[] {
   return components.flatMap((component) =>
-    listAdjusterSettings(component, setup.values).map(({ adjuster, value }) => ({
-      componentId: component.id,
-      adjuster: adjuster.name,
-      value: Math.min(adjuster.max, Math.max(adjuster.min, value)),
-    })),
+    listAdjusterSettings(component, setup.values).map(({ adjuster, value }) =>
+      buildSetupValue(
+        component.id,
+        adjuster,
+        Math.min(adjuster.max, Math.max(adjuster.min, value)),
+      ),
+    ),
   );
 }
 
@@ -57,9 +59,13 @@ export function planRestore(records: BikeRecords, setup: Setup): RestorePlan {
   );
   const isExact =
     retiredComponents.length === 0 &&
-    values.every(
-      ({ componentId, adjuster, value }) =>
-        findSetupValue(setup.values, componentId, adjuster) === value,
+    values.every((restored) =>
+      setup.values.some(
+        (stored) =>
+          isSameAdjuster(stored, restored) &&
+          stored.value === restored.value &&
+          stored.scaleIndex === restored.scaleIndex,
+      ),
     );
   const canRestore = setup.id !== currentSetup.id && (isExact || adjustments.length > 0);
   return { adjustments, retiredComponents, values, isExact, canRestore };

@@ -1,5 +1,5 @@
 import type { Adjuster, Component, SetupValue } from "../records/index.ts";
-import { findSetupValue } from "./values.ts";
+import { findAdjusterValue } from "./values.ts";
 
 /** An adjuster with its value in one setup. */
 export interface AdjusterSetting {
@@ -13,7 +13,7 @@ export function listAdjusterSettings(
   values: readonly SetupValue[],
 ): AdjusterSetting[] {
   return component.adjusters.flatMap((adjuster) => {
-    const value = findSetupValue(values, component.id, adjuster.name);
+    const value = findAdjusterValue(values, component.id, adjuster);
     return value === undefined ? [] : [{ adjuster, value }];
   });
 }

@@ -1,7 +1,6 @@
-import type { Adjustment } from "../adjusters/index.ts";
+import { buildSetupValue, readSetupValue, type Adjustment } from "../adjusters/index.ts";
 import { ApiError } from "../api/index.ts";
 import {
-  listInstalledSuspension,
   type BikeRecords,
   type Change,
   type Component,
@@ -11,6 +10,7 @@ import {
 import {
   buildApplySetupPatches,
   findCurrentSetup,
+  isSameAdjuster,
   mergeSetupValues,
   resolveChange,
 } from "../setup/index.ts";
@@ -19,14 +19,23 @@ import { listEndComponents } from "./ends.ts";
 
 type ProposedAdjustment = Adjustment & Pick<Change, "reason" | "isAtLimit">;
 
-/** Resolves the session's changes, without those whose adjuster is not among `components`. */
+/** Resolves the session's changes on the current scales, without those whose adjuster no longer exists. */
 export function listProposedAdjustments(
-  components: readonly Component[],
+  records: BikeRecords,
   session: TuneSession,
 ): ProposedAdjustment[] {
+  const baseValues = records.setups.find(({ id }) => id === session.baseSetupId)?.values ?? [];
   return (session.result ?? []).flatMap((change) => {
-    const adjustment = resolveChange(components, change);
-    return adjustment ? { ...adjustment, reason: change.reason, isAtLimit: change.isAtLimit } : [];
+    const adjustment = resolveChange(records.components, change);
+    if (!adjustment) return [];
+    const scaleIndex = baseValues.find((value) => isSameAdjuster(value, change))?.scaleIndex;
+    return {
+      ...adjustment,
+      from: readSetupValue(adjustment.adjuster, { value: change.from, scaleIndex }),
+      to: readSetupValue(adjustment.adjuster, { value: change.to, scaleIndex }),
+      reason: change.reason,
+      isAtLimit: change.isAtLimit,
+    };
   });
 }
 
@@ -47,12 +56,15 @@ export function findAppliedSetup(records: BikeRecords, session: TuneSession): Se
 
 /** False once the current setup differs from the base, or a change no longer fits the components. */
 export function canApplyProposal(records: BikeRecords, session: TuneSession): boolean {
-  const adjustments = listProposedAdjustments(listInstalledSuspension(records.components), session);
+  if (findCurrentSetup(records)?.id !== session.baseSetupId) return false;
+  const adjustments = listProposedAdjustments(records, session);
   return (
     adjustments.length > 0 &&
     adjustments.length === session.result?.length &&
-    adjustments.every(({ adjuster, to }) => to >= adjuster.min && to <= adjuster.max) &&
-    findCurrentSetup(records)?.id === session.baseSetupId
+    adjustments.every(
+      ({ component, adjuster, to }) =>
+        component.removedAt === null && to >= adjuster.min && to <= adjuster.max,
+    )
   );
 }
 
@@ -64,12 +76,14 @@ export function buildApplyProposalPatches(
 ): Patch[] {
   if (findAppliedSetup(records, session)) return [];
   const baseSetup = findCurrentSetup(records);
-  if (!baseSetup || !session.result || !canApplyProposal(records, session))
+  if (!baseSetup || !canApplyProposal(records, session))
     throw new ApiError("invalid_state", `tuneSession ${session.id} does not fit the current setup`);
 
   const values = mergeSetupValues(
     baseSetup.values,
-    session.result.map(({ componentId, adjuster, to }) => ({ componentId, adjuster, value: to })),
+    listProposedAdjustments(records, session).map(({ component, adjuster, to }) =>
+      buildSetupValue(component.id, adjuster, to),
+    ),
   );
   const newSetup = { source: "tune", values, tuneSessionId: session.id } as const;
   return [
