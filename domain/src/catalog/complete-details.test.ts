@@ -20,6 +20,15 @@ it("fills the damper and springType that the model implies", () => {
   });
 });
 
+it.each([
+  ["FOX", "Float X", "air"],
+  ["FOX", "DHX2", "coil"],
+  ["Intend", "Hover", "air"],
+  ["rockshox", "vivid coil", "coil"],
+])("infers the springType of %s %s as %s", (brand, model, springType) => {
+  expect(completeDetails({ kind: "shock", brand, model })).toMatchObject({ springType });
+});
+
 it("leaves damper null when the model has several", () => {
   expect(completeDetails({ kind: "fork", brand: "FOX", model: "36", year: 2023 })).toMatchObject({
     damper: null,

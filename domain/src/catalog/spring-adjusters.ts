@@ -26,6 +26,12 @@ export const SECOND_CHAMBER: Adjuster = {
   max: 150,
 };
 
+const SECOND_CHAMBER_LOCATIONS = {
+  "Ramp-up chamber": "Valve at the bottom of the spring leg. Set it before the main chamber.",
+  IRT: "Valve at the top of the spring leg. Set it before the main chamber.",
+  "++ chamber": "Valve marked ++, top of the spring leg. Set it before the + chamber.",
+};
+
 const SHOCK_SPRING_RATE: Adjuster = {
   ...SPRING_DEFAULTS,
   name: "Spring rate",
@@ -123,7 +129,12 @@ function buildSecondChamber(
 
   const charts = findCatalogBrand(details)?.pressureCharts ?? [];
   const chartPressuresPsi = charts.flatMap((chart) => chart.secondaryPressuresPsi ?? []);
-  return { ...SECOND_CHAMBER, name, max: Math.max(SECOND_CHAMBER.max, ...chartPressuresPsi) };
+  return {
+    ...SECOND_CHAMBER,
+    name,
+    location: SECOND_CHAMBER_LOCATIONS[name],
+    max: Math.max(SECOND_CHAMBER.max, ...chartPressuresPsi),
+  };
 }
 
 function buildSpacers(details: ComponentDetails, model?: CatalogModel): Adjuster {

@@ -3,15 +3,7 @@ import { CATALOG_BRANDS } from "./brands/index.ts";
 import { calculateYearDistance, filterByMinimum, isInInterval } from "./intervals.ts";
 import { findCatalogBrand, listModelGenerations } from "./matching.ts";
 import { createSearchKey, listNames } from "./tokens.ts";
-import type {
-  CatalogBrand,
-  CatalogModel,
-  ComponentDetails,
-  Interval,
-  SpringType,
-} from "./types.ts";
-
-const SPRING_TYPES: SpringType[] = ["air", "coil"];
+import type { CatalogBrand, CatalogModel, ComponentDetails, Interval } from "./types.ts";
 
 /** Returns the distinct names of the rows that contain `query`, prefix matches first. */
 function searchNames(rows: Pick<CatalogModel, "name" | "aliases">[], query: string): string[] {
@@ -64,14 +56,4 @@ export function suggestTravelsMm(details: ComponentDetails): number[] {
     (model) => model.travelsMm ?? [],
   );
   return [...new Set(travelsMm)].sort((left, right) => left - right);
-}
-
-/** Returns both spring types for an unknown model. */
-export function suggestSpringTypes(details: ComponentDetails): SpringType[] {
-  const springTypes = SPRING_TYPES.filter((springType) =>
-    listModelGenerations({ ...details, springType }).some((model) =>
-      model.springTypes.includes(springType),
-    ),
-  );
-  return springTypes.length > 0 ? springTypes : SPRING_TYPES;
 }
