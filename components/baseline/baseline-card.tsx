@@ -6,17 +6,24 @@ import {
   getFittedSpacerRange,
   type ComponentSetting,
 } from "@detent/domain/bikes";
-import { COMPONENT_KIND_LABELS, joinDetails, type Component } from "@detent/domain/records";
+import {
+  COMPONENT_KIND_LABELS,
+  joinDetails,
+  type Component,
+  type SetupValue,
+} from "@detent/domain/records";
+import { diffSetupValues } from "@detent/domain/setup";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Ruler from "lucide-react-native/icons/ruler";
 
+import { AdjustmentPanel } from "@/components/suspension/adjustment-panel";
 import { ComponentSetupCard } from "@/components/suspension/component-setup-card";
-import { TextColumn } from "@/components/suspension/text-column";
 import { Panel } from "@/components/ui/card";
 import { Metric } from "@/components/ui/metric";
 import { Footnote } from "@/components/ui/notice";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
+import { TextColumn } from "@/components/ui/text-column";
 
 interface SpacerQuestionProps {
   component: Component;
@@ -51,6 +58,7 @@ interface BaselineCardProps {
   baseline: ComponentBaseline;
   /** The baseline's values, with the spacer count that the user entered. */
   settings: readonly ComponentSetting[];
+  currentValues: readonly SetupValue[];
   onSpacersChange: (setting: ComponentSetting) => void;
 }
 
@@ -58,21 +66,27 @@ export function BaselineCard({
   component,
   baseline,
   settings,
+  currentValues,
   onSpacersChange,
 }: BaselineCardProps) {
   const { sagPercent, sagMm, isEstimate, basis, needsSpacerCount } = baseline;
   const sagUnit = joinDetails(["sag", sagMm === null ? null : `${Math.round(sagMm)} mm`]);
   const spacerSetting = settings.find(({ adjuster }) => adjuster.role === "spacers");
+  const values = settings.map(convertToSetupValue);
+  const spacerAdjustment = diffSetupValues([component], currentValues, values).find(
+    ({ adjuster }) => adjuster.role === "spacers",
+  );
   const countingText = describeCounting(component.adjusters);
   return (
     <ComponentSetupCard
       component={component}
-      values={settings.map(convertToSetupValue)}
+      values={values}
       extraMetric={<Metric variant="smallNumber" value={`${sagPercent}%`} unit={sagUnit} />}
     >
       {needsSpacerCount && spacerSetting && (
         <SpacerQuestion component={component} setting={spacerSetting} onChange={onSpacersChange} />
       )}
+      {!needsSpacerCount && spacerAdjustment && <AdjustmentPanel adjustment={spacerAdjustment} />}
       <Footnote
         icon={isEstimate ? Ruler : BadgeCheck}
         iconColor={isEstimate ? "muted" : "success"}

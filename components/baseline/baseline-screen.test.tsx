@@ -5,8 +5,9 @@ import type { Adapters } from "@/platform/adapters";
 import { fillField, pressButton } from "@/test/app/interactions";
 import { renderApp } from "@/test/app/render-app";
 import { createSignedInDevice } from "@/test/app/test-device";
-import { BIKE_ID, buildBikeRecords } from "@/test/builders/records";
-import { buildFork } from "@/test/builders/suspension";
+import { BIKE_ID, buildBikeRecords, FORK_ID } from "@/test/builders/records";
+import { buildBikeOnTrial } from "@/test/builders/setup-history";
+import { buildFork, buildSetupValues } from "@/test/builders/suspension";
 
 const BASELINE_PATH = `/bikes/${BIKE_ID}/baseline`;
 const HARDTAIL = buildBikeRecords({ components: [buildFork()] });
@@ -40,6 +41,17 @@ it("takes the weight in lb and shows the pressure in bar", async () => {
   await pressButton("Get baseline");
 
   expect(await screen.findByLabelText("5.93 bar")).toBeOnTheScreen();
+});
+
+it("warns about the open trial and the spacer that a new baseline removes", async () => {
+  const bike = buildBikeOnTrial({ values: buildSetupValues(FORK_ID, { "Volume spacers": 2 }) });
+  const device = await createSignedInDevice({ user: { riderWeightKg: 80 }, bikes: [bike] });
+  await renderApp(device, BASELINE_PATH);
+
+  await pressButton("Get baseline");
+
+  expect(await screen.findByText(/^Release all the air/)).toBeOnTheScreen();
+  expect(screen.getByText(/ends the trial/)).toBeOnTheScreen();
 });
 
 it("keeps a weight typed as 80,5 for the retry after advice_failed", async () => {

@@ -1,4 +1,4 @@
-import { listComponentSettings, type ComponentSetting } from "@detent/domain/bikes";
+import { listBaselineSettings, type ComponentSetting } from "@detent/domain/bikes";
 import {
   joinDetails,
   listInstalledSuspension,
@@ -6,6 +6,7 @@ import {
   TERRAIN_LABELS,
   type BikeRecords,
 } from "@detent/domain/records";
+import { findCurrentSetup, findOpenTrial } from "@detent/domain/setup";
 import { formatQuantity } from "@detent/domain/units";
 import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
@@ -19,7 +20,7 @@ import { AdviceSourceFootnote } from "@/components/suspension/advice-source-foot
 import { Button } from "@/components/ui/button";
 import { StackHeader } from "@/components/ui/header";
 import { navigateBack } from "@/components/ui/navigation";
-import { Footnote } from "@/components/ui/notice";
+import { Footnote, Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { applySettings } from "@/data/actions/adjuster-setting-actions";
 import { useAction } from "@/hooks/use-action";
@@ -46,10 +47,11 @@ export function ResultStep({ records, result, onBack }: ResultStepProps) {
     Record<string, ComponentSetting>
   >({});
 
+  const currentValues = findCurrentSetup(records)?.values ?? [];
   const cards = listInstalledSuspension(records.components).flatMap((component) => {
     const baseline = result.baselines.find(({ componentId }) => componentId === component.id);
     if (!baseline) return [];
-    const settings = listComponentSettings(component, baseline.values).map((setting) =>
+    const settings = listBaselineSettings(component, baseline, currentValues).map((setting) =>
       setting.adjuster.role === "spacers"
         ? (spacersByComponentId[component.id] ?? setting)
         : setting,
@@ -106,10 +108,14 @@ export function ResultStep({ records, result, onBack }: ResultStepProps) {
         </View>
       }
     >
+      {findOpenTrial(records) && (
+        <Notice text="A tune is on trial. Applying this baseline ends the trial." />
+      )}
       {cards.map((card) => (
         <BaselineCard
           key={card.component.id}
           {...card}
+          currentValues={currentValues}
           onSpacersChange={(setting) =>
             setSpacersByComponentId({ ...spacersByComponentId, [setting.componentId]: setting })
           }

@@ -1,8 +1,8 @@
 import { RIDING_STYLE_LABELS, TERRAIN_LABELS } from "@detent/domain/records";
 import type { WeightUnit } from "@detent/domain/units";
 import { useFormikContext } from "formik";
-import { View } from "react-native";
 
+import { Columns } from "@/components/ui/columns";
 import { Field } from "@/components/ui/form/field";
 import { formatQuantityInput } from "@/components/ui/form/input-schemas";
 import { SelectField } from "@/components/ui/form/select-field";
@@ -30,7 +30,7 @@ export function RiderFields() {
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <Columns>
         <NumberField
           name="weight"
           label="Weight with gear"
@@ -45,7 +45,7 @@ export function RiderFields() {
             onChange={changeUnit}
           />
         </Field>
-      </View>
+      </Columns>
       <SelectField name="style" label="Riding style" control="picker" options={STYLE_OPTIONS} />
       <SelectField name="terrain" label="Terrain" control="picker" options={TERRAIN_OPTIONS} />
     </>

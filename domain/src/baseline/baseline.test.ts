@@ -227,12 +227,20 @@ describe("validateBaseline", () => {
     expect(getValues(baselines)).toMatchObject({ "Air pressure": 202, Rebound: 5 });
   });
 
-  it("rounds dials and keeps them and spacers near the calculated values", () => {
-    const modelValues = buildSetupValues(FORK_ID, { LSC: 8.6, LSR: 99, "Volume spacers": 6 });
+  it("rounds dials and keeps them near the calculated values", () => {
+    const modelValues = buildSetupValues(FORK_ID, { LSC: 8.6, LSR: 99 });
 
     const baselines = validateBaseline(buildContext(buildFork()), modelValues);
 
-    expect(getValues(baselines)).toMatchObject({ LSC: 9, LSR: 10, "Volume spacers": 2 });
+    expect(getValues(baselines)).toMatchObject({ LSC: 9, LSR: 10 });
+  });
+
+  it("keeps the factory spacer count", () => {
+    const modelValues = buildSetupValues(FORK_ID, { "Volume spacers": 2 });
+
+    const baselines = validateBaseline(buildContext(buildFork()), modelValues);
+
+    expect(getValues(baselines)["Volume spacers"]).toBe(1);
   });
 
   it.each([

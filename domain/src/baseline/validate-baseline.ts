@@ -10,16 +10,14 @@ const SECOND_CHAMBER_TOLERANCE = 0.05;
 const DIAL_TOLERANCE = 0.25;
 
 function getAllowedRange(adjuster: Adjuster, calculatedValue: number): NumberRange {
-  // calculatedValue already includes the model's pressure or spring rate. A climb switch stays open.
-  if (["airPressure", "springRate", "climbSwitch"].includes(adjuster.role))
+  // calculatedValue already includes the model's pressure or spring rate. The spacer count states
+  // what is fitted, and a climb switch stays open.
+  if (["airPressure", "springRate", "spacers", "climbSwitch"].includes(adjuster.role))
     return { min: calculatedValue, max: calculatedValue };
   if (adjuster.unit === "psi")
     return createToleranceRange(calculatedValue, SECOND_CHAMBER_TOLERANCE);
 
-  const maxOffset =
-    adjuster.unit === "spacers"
-      ? 1
-      : Math.max(adjuster.step, DIAL_TOLERANCE * (adjuster.max - adjuster.min));
+  const maxOffset = Math.max(adjuster.step, DIAL_TOLERANCE * (adjuster.max - adjuster.min));
   // The last position of a compression lever is a lockout.
   const isCompressionLever = adjuster.role === "lsc" && adjuster.unit === "positions";
   return {
