@@ -7,12 +7,12 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { AdjusterRangeButton } from "@/components/suspension/adjuster-range-button";
-import { TextColumn } from "@/components/suspension/text-column";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CheckboxRow } from "@/components/ui/checkbox-row";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { TextColumn } from "@/components/ui/text-column";
 
 import {
   hasUnknownDamper,

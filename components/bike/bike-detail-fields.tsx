@@ -1,7 +1,7 @@
 import { formatDefaultBikeName } from "@detent/domain/bikes";
 import { useFormikContext } from "formik";
-import { View } from "react-native";
 
+import { Columns } from "@/components/ui/columns";
 import { SelectField } from "@/components/ui/form/select-field";
 import { NumberField } from "@/components/ui/form/text-field";
 
@@ -17,11 +17,11 @@ export function BikeDetailFields() {
   const { values } = useFormikContext<BikeFormValues>();
   return (
     <>
-      <View className="flex-row gap-3">
+      <Columns>
         <NameField name="make" label="Make" returnKeyType="next" className="flex-1" />
         <NameField name="model" label="Model" returnKeyType="next" className="flex-1" />
-      </View>
-      <View className="flex-row gap-3">
+      </Columns>
+      <Columns>
         <NumberField name="year" label="Year" inputMode="numeric" className="flex-1" />
         <NameField
           name="name"
@@ -29,7 +29,7 @@ export function BikeDetailFields() {
           placeholder={formatDefaultBikeName(values)}
           className="flex-[2]"
         />
-      </View>
+      </Columns>
       <SelectField
         name="wheelSize"
         label="Wheel size"

@@ -1,6 +1,7 @@
 import { COMPONENT_KIND_LABELS } from "@detent/domain/records";
 import { useField } from "formik";
-import { View } from "react-native";
+
+import { Columns } from "@/components/ui/columns";
 
 import type { ComponentFieldsProps, ComponentFormValues } from "./component-form";
 import { NameField } from "./name-field";
@@ -10,7 +11,7 @@ export function ComponentNameFields({ name }: Pick<ComponentFieldsProps, "name">
   const [{ value }] = useField<ComponentFormValues>(name);
   const kindLabel = COMPONENT_KIND_LABELS[value.kind];
   return (
-    <View className="flex-row gap-3">
+    <Columns>
       <NameField
         name={`${name}.brand`}
         label="Brand"
@@ -26,6 +27,6 @@ export function ComponentNameFields({ name }: Pick<ComponentFieldsProps, "name">
         placeholder="Optional"
         className="flex-1"
       />
-    </View>
+    </Columns>
   );
 }

@@ -10,8 +10,8 @@ import {
   type SpringType,
 } from "@detent/domain/catalog";
 import { useField, useFormikContext } from "formik";
-import { View } from "react-native";
 
+import { Columns } from "@/components/ui/columns";
 import { Field } from "@/components/ui/form/field";
 import { NumberField, type TextFieldProps } from "@/components/ui/form/text-field";
 import { buildOptions } from "@/components/ui/options";
@@ -86,13 +86,13 @@ export function SuspensionFields({ name, bikeYear }: ComponentFieldsProps) {
         suggestions={suggestModels(fields)}
         matchedName={findCatalogModel(fields)?.name}
       />
-      <View className="flex-row gap-3">
+      <Columns>
         <NumberField
           name={`${name}.year`}
           label="Model year"
           inputMode="numeric"
           placeholder={bikeYear?.toString()}
-          hint={fields.year === null ? "Pressures differ by year." : undefined}
+          hint={value.year === "" ? "Pressures differ by year." : undefined}
           className="flex-1"
         />
         <Field name={`${name}.springType`} label="Spring" className="flex-1">
@@ -103,7 +103,7 @@ export function SuspensionFields({ name, bikeYear }: ComponentFieldsProps) {
             onChange={(springType) => void setFieldValue(`${name}.springType`, springType)}
           />
         </Field>
-      </View>
+      </Columns>
       <SuggestionField
         name={`${name}.damper`}
         label="Damper"

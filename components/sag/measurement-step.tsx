@@ -18,9 +18,9 @@ import { buildComponentPath } from "@detent/domain/service";
 import { readNumberInput } from "@detent/domain/units";
 import { router } from "expo-router";
 import Ruler from "lucide-react-native/icons/ruler";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { Columns } from "@/components/ui/columns";
 import { DiscardGuard } from "@/components/ui/form/discard-guard";
 import { Field } from "@/components/ui/form/field";
 import { Form, SubmitButton } from "@/components/ui/form/form";
@@ -44,8 +44,9 @@ function validateInputs(components: readonly Component[], inputs: SagInputs): Sa
   const errors: SagInputs = {};
   for (const component of components) {
     const referenceMm = getSagReferenceMm(component);
+    if (referenceMm === null) continue;
     const error = findNumberInputError(inputs[component.kind] ?? "", {
-      range: { min: 0, max: referenceMm ?? 0 },
+      range: { min: 0, max: referenceMm },
       unitLabel: "mm",
       requiredMessage: isEmpty ? "Enter a measurement" : undefined,
     });
@@ -121,11 +122,11 @@ export function MeasurementStep({ records, setup, onSaved }: MeasurementStepProp
             ({ kind, springType }) => kind === "shock" && springType === "coil",
           )}
         />
-        <View className="flex-row gap-3">
+        <Columns>
           {components.map((component) => (
             <SagField key={component.id} component={component} />
           ))}
-        </View>
+        </Columns>
         <DiscardGuard />
       </Screen>
     </Form>

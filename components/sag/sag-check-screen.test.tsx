@@ -5,7 +5,7 @@ import { renderApp } from "@/test/app/render-app";
 import { createSignedInDevice } from "@/test/app/test-device";
 import { requestAdvice, skipQuestions } from "@/test/app/tune-interactions";
 import { BIKE_ID } from "@/test/builders/records";
-import { buildBikeWithBaseline } from "@/test/builders/suspension";
+import { buildBikeWithBaseline, buildFork, buildShock } from "@/test/builders/suspension";
 
 const SAG_CHECK_PATH = `/bikes/${BIKE_ID}/sag-check`;
 
@@ -24,6 +24,15 @@ it("applies only the selected correction while offline", async () => {
 
   expect(await screen.findByLabelText("97 psi")).toBeOnTheScreen();
   expect(screen.getByLabelText("176 psi")).toBeOnTheScreen();
+});
+
+it("requires no measurement of a shock without strokeMm", async () => {
+  const bike = buildBikeWithBaseline({ components: [buildFork(), buildShock({ strokeMm: null })] });
+  await renderApp(await createSignedInDevice({ bikes: [bike] }), SAG_CHECK_PATH);
+
+  await pressButton("See my sag");
+
+  expect(await screen.findAllByText("Enter a measurement")).toHaveLength(1);
 });
 
 it("omits the sag question from the next tune after a measurement", async () => {

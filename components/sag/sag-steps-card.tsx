@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Footnote } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { TextColumn } from "@/components/ui/text-column";
 
 import { MeasurementIllustration, RiderIllustration, SealIllustration } from "./sag-illustrations";
 
@@ -29,12 +30,12 @@ export function SagStepsCard({ hasCoilShock }: { hasCoilShock: boolean }) {
   return (
     <Card className="p-3">
       {STEPS.map(({ title, text, Illustration }) => (
-        <View key={title} className="flex-row items-center gap-3">
+        <View key={title} className="flex-row flex-wrap items-center gap-3">
           <Illustration />
-          <View className="flex-1">
+          <TextColumn minWidth={120}>
             <Text variant="strong">{title}</Text>
             <Text variant="caption">{text}</Text>
-          </View>
+          </TextColumn>
         </View>
       ))}
       {hasCoilShock && (

@@ -55,7 +55,7 @@ function SetupEditor({ records }: { records: BikeRecords }) {
         footer={<SubmitButton label="Save setup" icon={Check} />}
       >
         {hasMissingValues && (
-          <Notice text="Set each one to where it is on your bike. To find a dial’s setting, count the clicks as you close it, then turn it back." />
+          <Notice text="Set each one to where it is on your bike. Count as you turn a dial to where its count starts, then turn it back. Closed is fully clockwise, open is fully anticlockwise." />
         )}
         {findOpenTrial(records) && (
           <Notice text="A tune is on trial. Saving a change ends the trial." />

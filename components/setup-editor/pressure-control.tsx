@@ -3,6 +3,7 @@ import { formatMagnitude } from "@detent/domain/units";
 import { useField } from "formik";
 import { View } from "react-native";
 
+import { ErrorText } from "@/components/ui/error-text";
 import { Input } from "@/components/ui/input";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
@@ -50,11 +51,7 @@ export function PressureControl({ name, label, setting }: PressureControlProps) 
         </View>
         <Text variant="caption">{unitsPressure}</Text>
       </Stepper>
-      {isInvalid && (
-        <Text role="alert" variant="caption" color="danger" className="text-center">
-          {error}
-        </Text>
-      )}
+      {isInvalid && <ErrorText text={error} className="text-center" />}
     </>
   );
 }

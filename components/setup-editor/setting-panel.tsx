@@ -1,13 +1,13 @@
 import {
   ADJUSTER_ROLE_DETAILS,
+  formatAdjusterLabel,
   formatAdjusterSetting,
   formatAdjusterTitle,
   formatAdjusterUnit,
   getSafetyWarning,
   isRotaryAdjuster,
-  lowercaseFirstWord,
 } from "@detent/domain/adjusters";
-import { COMPONENT_KIND_LABELS, type Component } from "@detent/domain/records";
+import type { Component } from "@detent/domain/records";
 import type { AdjusterSetting } from "@detent/domain/setup";
 import { useField } from "formik";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -16,12 +16,12 @@ import { View } from "react-native";
 import { AdjusterDial } from "@/components/suspension/adjuster-dial";
 import { AdjusterRangeButton } from "@/components/suspension/adjuster-range-button";
 import { SettingMetric } from "@/components/suspension/setting-metric";
-import { TextColumn } from "@/components/suspension/text-column";
 import { Panel } from "@/components/ui/card";
 import { Footnote } from "@/components/ui/notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
+import { TextColumn } from "@/components/ui/text-column";
 import { useUser } from "@/hooks/use-records";
 
 import { PressureControl } from "./pressure-control";
@@ -72,8 +72,7 @@ interface SettingPanelProps {
 export function SettingPanel({ name, component }: SettingPanelProps) {
   const [{ value: setting }, , { setValue }] = useField<SettingInput>(name);
   const { adjuster, value, storedValue } = setting;
-  const title = formatAdjusterTitle(adjuster);
-  const label = `${COMPONENT_KIND_LABELS[component.kind]} ${lowercaseFirstWord(title)}`;
+  const label = formatAdjusterLabel(component, adjuster);
   const safetyWarning =
     storedValue !== null && storedValue !== value
       ? getSafetyWarning({ component, adjuster, from: storedValue, to: value })
@@ -83,7 +82,7 @@ export function SettingPanel({ name, component }: SettingPanelProps) {
     <Panel>
       <View className="flex-row flex-wrap items-center gap-x-3">
         <TextColumn minWidth={100}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong">{formatAdjusterTitle(adjuster)}</Text>
           <Text variant="caption">{ADJUSTER_ROLE_DETAILS[adjuster.role].explanation}</Text>
         </TextColumn>
         <AdjusterRangeButton

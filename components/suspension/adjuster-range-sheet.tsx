@@ -4,9 +4,9 @@ import type { Adjuster } from "@detent/domain/records";
 import MapPin from "lucide-react-native/icons/map-pin";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
-import { View } from "react-native";
 
 import { Panel } from "@/components/ui/card";
+import { Columns } from "@/components/ui/columns";
 import { Form, SubmitButton } from "@/components/ui/form/form";
 import { SelectField } from "@/components/ui/form/select-field";
 import { NumberField, TextField } from "@/components/ui/form/text-field";
@@ -62,12 +62,12 @@ function LimitFields({ unit }: Pick<Adjuster, "unit">) {
   const unitLabel = formatUnitLabel(unit, useUser().unitsPressure);
   return (
     <>
-      <View className="flex-row gap-3">
+      <Columns>
         {hasEditableMin(unit) && (
           <NumberField name="min" label="Lowest" unit={unitLabel} className="flex-1" />
         )}
         <NumberField name="max" label="Highest" unit={unitLabel} className="flex-1" />
-      </View>
+      </Columns>
       <Text variant="caption">
         Go by the maker’s manual or the sticker on the part. Advice never goes beyond this.
       </Text>

@@ -23,7 +23,7 @@ import { SettingMetric } from "./setting-metric";
 const COUNTING_INSTRUCTIONS: Record<Adjuster["direction"], string> = {
   "from closed": "Turn it gently clockwise until it stops, then count back anticlockwise.",
   "from open": "Turn it gently anticlockwise until it stops, then count clockwise.",
-  "from center": "Zero is the middle mark. Plus is clockwise and firmer.",
+  "from center": "Zero is the middle mark. Plus is clockwise, minus is anticlockwise.",
 };
 
 function getCountingInstruction({ role, direction }: Adjuster): string {

@@ -1,16 +1,15 @@
 import {
+  formatAdjusterLabel,
   formatAdjusterSetting,
-  formatAdjusterTitle,
   formatAdjusterUnit,
   formatAdjusterValue,
   formatInstruction,
   getRotation,
   getSafetyWarning,
   isRotaryAdjuster,
-  lowercaseFirstWord,
   type Adjustment,
 } from "@detent/domain/adjusters";
-import { COMPONENT_KIND_LABELS, type Adjuster } from "@detent/domain/records";
+import type { Adjuster } from "@detent/domain/records";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
@@ -29,12 +28,12 @@ import { Panel } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Footnote } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { TextColumn } from "@/components/ui/text-column";
 import { useUser } from "@/hooks/use-records";
 
 import { AdjusterDial, getAdjusterColor } from "./adjuster-dial";
-import { TextColumn } from "./text-column";
 
-const ILLUSTRATION_SIZE = 88;
+const ILLUSTRATION_SIZE = 80;
 const UNIT_ICONS: Partial<Record<Adjuster["unit"], LucideIcon>> = {
   psi: Gauge,
   spacers: Layers,
@@ -71,7 +70,6 @@ export function AdjustmentPanel({ adjustment, isAtLimit = false }: AdjustmentPan
   const { unitsPressure } = useUser();
   const { component, adjuster, from, to } = adjustment;
   const color = getAdjusterColor(adjuster);
-  const title = `${COMPONENT_KIND_LABELS[component.kind]} ${lowercaseFirstWord(formatAdjusterTitle(adjuster))}`;
   const fromText = formatAdjusterValue(adjuster, from, unitsPressure);
   const safetyWarning = getSafetyWarning(adjustment);
 
@@ -80,7 +78,7 @@ export function AdjustmentPanel({ adjustment, isAtLimit = false }: AdjustmentPan
       <View className="flex-row flex-wrap items-center gap-3">
         <AdjustmentIllustration {...adjustment} />
         <TextColumn minWidth={120}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong">{formatAdjusterLabel(component, adjuster)}</Text>
           <View
             accessible
             aria-label={`From ${fromText} to ${formatAdjusterSetting(adjuster, to, unitsPressure)}`}
@@ -95,18 +93,18 @@ export function AdjustmentPanel({ adjustment, isAtLimit = false }: AdjustmentPan
             <Text variant="number">{formatAdjusterValue(adjuster, to, unitsPressure)}</Text>
             <Text variant="caption">{formatAdjusterUnit(adjuster, to, unitsPressure)}</Text>
           </View>
-          <View className="max-w-full flex-row items-center gap-1.5">
-            <Icon icon={getInstructionIcon(adjustment)} color={color} size={15} />
-            <Text variant="label" color={color} className="shrink">
-              {formatInstruction(adjustment, unitsPressure)}
-            </Text>
-          </View>
           {isAtLimit && (
             <View className="mt-1.5 self-start">
               <Badge label="At limit" tone="warning" />
             </View>
           )}
         </TextColumn>
+      </View>
+      <View className="flex-row items-center gap-2">
+        <Icon icon={getInstructionIcon(adjustment)} color={color} size={16} />
+        <Text variant="label" color={color} className="shrink">
+          {formatInstruction(adjustment, unitsPressure)}
+        </Text>
       </View>
       {adjuster.location ? <Text variant="caption">{adjuster.location}</Text> : null}
       {safetyWarning ? (

@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card, CardHeader, Panel } from "@/components/ui/card";
+import { TextColumn } from "@/components/ui/text-column";
 
 import { DialRow, isDialOrLever } from "./dial-row";
 import { SettingMetric } from "./setting-metric";
@@ -47,17 +48,21 @@ export function ComponentSetupCard({
         title={COMPONENT_KIND_LABELS[component.kind]}
         detail={joinDetails([formatSuspensionName(component), formatSize(component)])}
       />
-      <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-2">
+      <View className="flex-row flex-wrap items-end gap-x-4 gap-y-2">
         {springSetting && <SettingMetric setting={springSetting} variant="hero" />}
-        {extraMetric}
-        {otherSettings.map((setting) => (
-          <SettingMetric
-            key={setting.adjuster.name}
-            setting={setting}
-            variant="smallNumber"
-            label={setting.adjuster.role === "spacers" ? undefined : setting.adjuster.name}
-          />
-        ))}
+        <TextColumn minWidth={115}>
+          <View className="flex-row flex-wrap items-end justify-end gap-x-6">
+            {extraMetric}
+            {otherSettings.map((setting) => (
+              <SettingMetric
+                key={setting.adjuster.name}
+                setting={setting}
+                variant="smallNumber"
+                label={setting.adjuster.role === "spacers" ? undefined : setting.adjuster.name}
+              />
+            ))}
+          </View>
+        </TextColumn>
       </View>
       {settings.some(isDialOrLever) && (
         <Panel className="px-1">

@@ -11,6 +11,7 @@ import BikeIcon from "lucide-react-native/icons/bike";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { FirstSyncGuard } from "@/components/sync/first-sync-guard";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/header";
@@ -58,13 +59,15 @@ function BikeTunes({ records }: { records: BikeRecords }) {
 function NoBikeScreen() {
   return (
     <Screen header={<TabHeader title={TITLE} overline="Tune" />}>
-      <EmptyState
-        icon={BikeIcon}
-        title="Add a bike to tune"
-        text="Advice is for your own fork and shock, so Detent needs to know which you have."
-      >
-        <Button label="Add a bike" onPress={() => router.push("/add-bike")} />
-      </EmptyState>
+      <FirstSyncGuard>
+        <EmptyState
+          icon={BikeIcon}
+          title="Add a bike to tune"
+          text="Advice is for your own fork and shock, so Detent needs to know which you have."
+        >
+          <Button label="Add a bike" onPress={() => router.push("/add-bike")} />
+        </EmptyState>
+      </FirstSyncGuard>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { ConnectionNotice } from "@/components/ui/connection-notice";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { MessageBubble } from "./message-bubble";
 
@@ -29,6 +30,7 @@ export function FollowUpQuestion({
   isConnected,
   onAnswer,
 }: FollowUpQuestionProps) {
+  useAnnouncement(question.text);
   return (
     <>
       <View className="gap-1.5">
