@@ -16,6 +16,9 @@ jest.mock(
 // Queries wait for requests to a real server.
 configure({ asyncUtilTimeout: 15_000 });
 
+// Imports are lazy, and this module must register its afterEach hook before a test starts.
+jest.requireActual("./render-app");
+
 // The app syncs on real timers, so state also changes between the steps of a test, outside `act`.
 beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
