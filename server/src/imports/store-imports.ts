@@ -25,6 +25,18 @@ export async function loadBikeAssignment(
   return { user, bikes: await listRecords(transaction, user.id, "bike"), gearMappings };
 }
 
+/** A gear mapping or a disconnection makes the same change to many rides, which one statement can write. */
+function groupByFields<Fields>(updates: readonly { id: string; fields: Fields }[]) {
+  const groups = new Map<string, { ids: string[]; fields: Fields }>();
+  for (const { id, fields } of updates) {
+    const key = JSON.stringify(fields);
+    const group = groups.get(key) ?? { ids: [], fields };
+    group.ids.push(id);
+    groups.set(key, group);
+  }
+  return groups.values();
+}
+
 /** Writes patches of rides and hidden imports. Unlike a device's patches, they mark no field as edited. */
 export async function writeImportPatches(
   writer: RecordWriter,
@@ -41,7 +53,8 @@ export async function writeImportPatches(
       type,
       deletions.map(({ id }) => id),
     );
-    for (const { id, fields } of updates) await writer.updateRecord(type, id, fields);
+    for (const { ids, fields } of groupByFields(updates))
+      await writer.updateRecords(type, ids, fields);
     await writer.createRecords(
       type,
       creations.map(({ fields }) => fields),

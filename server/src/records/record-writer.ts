@@ -5,7 +5,7 @@ import {
   type RecordType,
   type User,
 } from "@detent/domain/records";
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 
 import type { FieldEditTimes } from "../db/columns.ts";
 import { runTransaction, type Database, type Queryable } from "../db/database.ts";
@@ -62,18 +62,31 @@ class RecordWriter {
     return createdCount;
   }
 
-  async updateRecord<Type extends RecordType>(
+  updateRecord<Type extends RecordType>(
     type: Type,
     id: string,
     fields: Partial<RecordsByType[Type]> & { fieldEditTimes?: FieldEditTimes },
   ): Promise<void> {
+    return this.updateRecords(type, [id], fields);
+  }
+
+  /** Writes the same `fields` to every record of `ids`. Each record gets a revision of its own. */
+  async updateRecords<Type extends RecordType>(
+    type: Type,
+    ids: string[],
+    fields: Partial<RecordsByType[Type]>,
+  ): Promise<void> {
     const table = getRecordTable(type);
-    const updatedRows = await this.transaction
-      .update(table)
-      .set({ ...fields, revision: ++this.latestRevision })
-      .where(scopeToUser(type, this.userId, eq(table.id, id)))
-      .returning(getRecordColumns(type));
-    this.trackRows(type, updatedRows);
+    for (const batch of splitIntoBatches(ids)) {
+      const revision = sql`${this.latestRevision}::bigint + array_position(${sql.param(batch)}::uuid[], ${table.id})`;
+      this.latestRevision += batch.length;
+      const updatedRows = await this.transaction
+        .update(table)
+        .set({ ...fields, revision })
+        .where(scopeToUser(type, this.userId, inArray(table.id, batch)))
+        .returning(getRecordColumns(type));
+      this.trackRows(type, updatedRows);
+    }
   }
 
   /** Replaces the record, and for a bike each record that belongs to it, with a tombstone. */

@@ -1,12 +1,19 @@
 import { mapStravaGearEndpoint } from "@detent/domain/api";
-import { buildCreatePatch, buildDeletePatch, buildUpdatePatch } from "@detent/domain/sync";
+import {
+  buildCreatePatch,
+  buildDeletePatch,
+  buildUpdatePatch,
+  SYNC_LIMITS,
+} from "@detent/domain/sync";
 import { addHours } from "date-fns";
 import { eq } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, describe, expect, it } from "vitest";
 
+import { mapStravaGear } from "@/data/actions/import-actions";
 import { buildGearMapping, SECOND_BIKE } from "@/test/builders/imports";
 import { BIKE_ID, buildBikeRecords, buildRide } from "@/test/builders/records";
 import { buildBikeWithBaseline } from "@/test/builders/suspension";
+import { openTestSession } from "@/test/data/test-session";
 import { buildRecentActivity } from "@/test/fakes/strava-athlete";
 import { deleteJobs, runJobs } from "@/test/server/strava-jobs";
 import { createConnectedUser, requestImport } from "@/test/server/strava-requests";
@@ -15,6 +22,7 @@ import { createTestUser, startTestServer, type TestServer } from "@/test/server/
 
 import { rides } from "../db/tables/rides.ts";
 
+const TWO_BIKES = [buildBikeRecords(), buildBikeRecords({ bike: SECOND_BIKE })];
 const MANY_ACTIVITIES = Array.from({ length: 450 }, (_, index) =>
   buildRecentActivity(1 + index / 6),
 );
@@ -29,8 +37,7 @@ afterAll(() => server.close());
 
 /** Creates a user with two bikes and one imported ride. */
 async function createUserWithRide(activity = buildRecentActivity(1, { gear_id: "b1" })) {
-  const bikes = [buildBikeRecords(), buildBikeRecords({ bike: SECOND_BIKE })];
-  const user = await createConnectedUser(server, { activities: [activity] }, bikes);
+  const user = await createConnectedUser(server, { activities: [activity] }, TWO_BIKES);
   await requestImport(user.api);
   const [ride] = await fetchRecords(user.api, "ride");
   if (!ride) throw new Error(`activity ${activity.id} was not imported`);
@@ -201,6 +208,21 @@ describe("gear", () => {
     await api.callEndpoint(mapStravaGearEndpoint, target, "b1");
 
     expect(await fetchRecords(api, "ride")).toMatchObject([{ bikeId: SECOND_BIKE.id }]);
+  });
+
+  it("syncs every moved ride when they fill more than one page", async () => {
+    const activities = Array.from({ length: SYNC_LIMITS.recordsPerPage + 1 }, (_, index) =>
+      buildRecentActivity(1 + index / 6, { gear_id: "b1" }),
+    );
+    const user = await createConnectedUser(server, { activities }, TWO_BIKES);
+    await requestImport(user.api);
+    const session = await openTestSession(server, user);
+    const target = { bikeId: SECOND_BIKE.id, isIgnored: false };
+
+    await mapStravaGear(session, "b1", target);
+
+    const rideCounts = session.store.records.getValue().bikes.map((bike) => bike.rides.length);
+    expect(rideCounts).toEqual([0, activities.length]);
   });
 
   it("restores an ignored ride with its details, although it predates the import window", async () => {
