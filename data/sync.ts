@@ -1,6 +1,7 @@
 import { syncEndpoint } from "@detent/domain/sync";
 
 import type { ApiClient } from "./api-client";
+import { listEditedImports, recoverRatings } from "./rating-recovery";
 import type { RecordStore } from "./record-store";
 
 /** Sends every pending mutation and receives every change. It is safe to interrupt and to repeat. */
@@ -15,6 +16,8 @@ export async function runSync(store: RecordStore, api: ApiClient): Promise<void>
       page = await api.callEndpoint(syncEndpoint, { cursor: store.cursor, mutations: [] });
       await store.storePage(page);
     }
+    const editedImports = listEditedImports(store);
     await store.finishSync(mutations, rejections);
+    await recoverRatings(store, editedImports);
   } while (store.outbox.pendingMutations.length > 0);
 }

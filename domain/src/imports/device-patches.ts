@@ -7,7 +7,8 @@ import {
   planImport,
   type ImportPlan,
 } from "./import-patches.ts";
-import { EMPTY_RIDE_LOG, type RideLog } from "./ride-log.ts";
+import { recoverRating } from "./rating-recovery.ts";
+import { EMPTY_RIDE_LOG, RideLogDraft, type RideLog } from "./ride-log.ts";
 import { calculateRideLogRange } from "./time-ranges.ts";
 
 export function getDeviceUtcOffsetSec(now: Date): number {
@@ -68,4 +69,14 @@ export function addDuplicateRemovalPatches(
   const storedLog = selectRideLog(account, newRides, now);
   const log = { ...storedLog, rides: [...storedLog.rides, ...newRides] };
   return [...patches, ...buildDuplicateRemovalPatches(newRides, log, createId)];
+}
+
+export function buildRatingRecoveryPatches(
+  account: AccountRecords,
+  deletedRides: readonly Ride[],
+  { now, createId }: PatchContext,
+): Patch[] {
+  const draft = new RideLogDraft(selectRideLog(account, deletedRides, now), createId);
+  for (const ride of deletedRides) recoverRating(draft, ride);
+  return draft.buildPatches();
 }

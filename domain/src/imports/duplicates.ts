@@ -3,9 +3,10 @@ import { hasRatingOrNotes, isImportedRide, type ImportedRide } from "./imported-
 import { isOverlapping, overlapsAny, pairSimilarRides } from "./matching.ts";
 import type { RideLogDraft } from "./ride-log.ts";
 
-/** Returns the rating, terrain and notes of `ride`, completed with those of `duplicate`. */
-function mergeUserInput(ride: Ride, duplicate: Ride) {
-  const notes = [...new Set([ride.notes, duplicate.notes])].filter(Boolean).join("\n\n");
+/** Returns the rating, terrain and notes of `ride`, completed with those of `duplicate`. It is idempotent. */
+export function mergeUserInput(ride: Ride, duplicate: Ride) {
+  const addedNotes = ride.notes.endsWith(duplicate.notes) ? "" : duplicate.notes;
+  const notes = [ride.notes, addedNotes].filter(Boolean).join("\n\n");
   return {
     terrain: ride.terrain ?? duplicate.terrain,
     feel: ride.feel ?? duplicate.feel,
