@@ -13,7 +13,7 @@ import { listRecords } from "../records/read-records.ts";
 import { scopeToUser } from "../records/record-tables.ts";
 import type { RecordWriter } from "../records/record-writer.ts";
 
-type RideLogTable = typeof rides | typeof hiddenImports;
+export type RideLogTable = typeof rides | typeof hiddenImports;
 
 /** Lists the user's rides and hidden imports that meet the same condition. */
 export function listRideLogEntries(

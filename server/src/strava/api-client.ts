@@ -17,7 +17,7 @@ const gearSchema = object({ name: string().nullable() });
 export class StravaApiClient {
   constructor(
     private readonly dependencies: AppDependencies,
-    private readonly userId: string,
+    readonly userId: string,
   ) {}
 
   /** A page can be short before the last one, so only an empty page ends the list. */

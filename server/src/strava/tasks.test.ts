@@ -14,6 +14,7 @@ import { createTestUser, startTestServer, type TestServer } from "@/test/server/
 import { users } from "../db/tables/users.ts";
 
 const ACTIVITY = buildRecentActivity(1);
+const OLD_ACTIVITY = buildRecentActivity(91, { id: ACTIVITY.id, name: "Renamed" });
 
 let server: TestServer;
 
@@ -35,7 +36,10 @@ async function endSubscription({ user }: StravaTestUser): Promise<void> {
   await createTestUser(server, { user: { email: user.email, subscriptionExpiresAt } });
 }
 
-function sendActivityEvent({ athlete }: StravaTestUser, aspectType: "create" | "delete") {
+function sendActivityEvent(
+  { athlete }: StravaTestUser,
+  aspectType: "create" | "update" | "delete",
+) {
   return sendWebhookEvent(server.url, {
     object_type: "activity",
     aspect_type: aspectType,
@@ -95,6 +99,27 @@ describe("webhook", () => {
     await runJobs(server);
 
     expect(await fetchRecords(user.api, "ride")).toMatchObject([{ externalId: `${ACTIVITY.id}` }]);
+  });
+
+  it("does not import an edited activity that is older than a first import", async () => {
+    const user = await createIdleUser();
+    await user.athlete.updateFields({ activities: [OLD_ACTIVITY] });
+
+    await sendActivityEvent(user, "update");
+    await runJobs(server);
+
+    expect(await fetchRecords(user.api, "ride")).toEqual([]);
+  });
+
+  it("mirrors the edit of a stored activity that is older than a first import", async () => {
+    const user = await createIdleUser();
+    await requestImport(user.api);
+    await user.athlete.updateFields({ activities: [OLD_ACTIVITY] });
+
+    await sendActivityEvent(user, "update");
+    await runJobs(server);
+
+    expect(await fetchRecords(user.api, "ride")).toMatchObject([{ title: "Renamed" }]);
   });
 
   it.each([{ activities: [] }, { activities: [ACTIVITY] }])(
