@@ -14,7 +14,7 @@ export async function runBackgroundRefresh(
 
   // The import and the reminders work offline, so a failed sync does not stop them.
   await session.syncRecords().catch(() => undefined);
-  await importHealthRides(session, adapters);
+  await importHealthRides(session, adapters, "background");
   await refreshReminders(session, adapters);
   if (session.store.outbox.pendingMutations.length > 0) await session.syncRecords();
 }

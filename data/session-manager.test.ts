@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { signOutEndpoint } from "@detent/domain/api";
+import { deleteAccountEndpoint, signOutEndpoint } from "@detent/domain/api";
 import { buildCreatePatch } from "@detent/domain/sync";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
 
@@ -10,6 +10,7 @@ import { FakeStorage } from "@/test/fakes/storage";
 import { fetchRecords } from "@/test/server/sync-requests";
 import { createTestUser, startTestServer, type TestServer } from "@/test/server/test-server";
 
+import { SEEN_WORKOUTS_KEY } from "./health/storage-keys";
 import type { Session } from "./session";
 import { SessionManager } from "./session-manager";
 
@@ -26,6 +27,7 @@ async function signInWithPendingBike() {
     fetch: network.fetch,
     storage: new FakeStorage(),
     secureStorage: new FakeStorage(),
+    sharing: { removeSharedFiles: vi.fn() },
     createId: randomUUID,
     getNow: () => new Date(),
   };
@@ -36,8 +38,11 @@ async function signInWithPendingBike() {
   return { network, adapters, sessionManager, session, email: credentials.user.email };
 }
 
-async function syncWithRevokedToken(session: Session): Promise<void> {
-  await session.api.callEndpoint(signOutEndpoint, {});
+async function syncWithRevokedToken(
+  session: Session,
+  revokingEndpoint = signOutEndpoint,
+): Promise<void> {
+  await session.api.callEndpoint(revokingEndpoint, {});
   await expect(session.syncRecords()).rejects.toMatchObject({ code: "unauthorized" });
 }
 
@@ -76,6 +81,27 @@ it("sends no pending mutation to another user's account", async () => {
   const { api } = await sessionManager.startSession(await createTestUser(server));
 
   expect(await fetchRecords(api, "bike")).toEqual([]);
+});
+
+it("sends no pending mutation of a deleted account to a new account with its email", async () => {
+  const { sessionManager, session, email } = await signInWithPendingBike();
+  await syncWithRevokedToken(session, deleteAccountEndpoint);
+
+  const { api } = await sessionManager.startSession(
+    await createTestUser(server, { user: { email } }),
+  );
+
+  expect(await fetchRecords(api, "bike")).toEqual([]);
+});
+
+it("removes the records, the Health state and the exports after a refused token", async () => {
+  const { session, adapters } = await signInWithPendingBike();
+  await session.storage.writeValue(SEEN_WORKOUTS_KEY, []);
+
+  await syncWithRevokedToken(session);
+
+  await vi.waitFor(() => expect(adapters.sharing.removeSharedFiles).toHaveBeenCalled());
+  expect(await adapters.storage.getAllKeys()).toEqual([expect.stringContaining("/outbox/")]);
 });
 
 it("removes every stored value of the user on clearSession", async () => {

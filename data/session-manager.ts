@@ -1,5 +1,7 @@
 import type { Adapters } from "@/platform/adapters";
+import type { SharingAdapter } from "@/platform/sharing";
 
+import { HEALTH_KEY_PREFIX } from "./health/storage-keys";
 import { Observable } from "./observable";
 import { ServerCopy } from "./server-copy";
 import {
@@ -17,12 +19,16 @@ type SessionState =
   | { status: "signedOut" }
   | { status: "signedIn"; session: Session; isRestored: boolean };
 
+interface SessionManagerAdapters extends SessionAdapters, Pick<Adapters, "secureStorage"> {
+  sharing: Pick<SharingAdapter, "removeSharedFiles">;
+}
+
 /** Owns the one open session, which the screens and the background task share. */
 export class SessionManager {
   readonly state = new Observable<SessionState>({ status: "loading" });
   private readonly transitions = new TaskQueue();
 
-  constructor(private readonly adapters: SessionAdapters & Pick<Adapters, "secureStorage">) {}
+  constructor(private readonly adapters: SessionManagerAdapters) {}
 
   get session(): Session | null {
     const state = this.state.getValue();
@@ -74,7 +80,9 @@ export class SessionManager {
       this.state.setValue({ status: "signedOut" });
       await session.close();
       await ServerCopy.remove(session.storage);
+      await session.storage.removeEntries(HEALTH_KEY_PREFIX);
       await removeRemainingData?.(session);
+      this.adapters.sharing.removeSharedFiles();
     });
   }
 }

@@ -19,6 +19,9 @@ import {
 import { openImportPaywall } from "./subscription-notice";
 import { useImportAction } from "./use-import-action";
 
+/** The errors that the user can resolve in the system settings. */
+const ACCESS_ERROR_CODES = ["health_unreadable", "health_empty"];
+
 export function HealthCard({ integration, isSubscriber }: ProviderCardProps) {
   const session = useSession();
   const adapters = useAdapters();
@@ -42,7 +45,7 @@ export function HealthCard({ integration, isSubscriber }: ProviderCardProps) {
       )}
       {errorCode ? (
         <Notice tone="warning" {...getImportErrorMessage(errorCode)}>
-          {errorCode !== "no_bike" && (
+          {ACCESS_ERROR_CODES.includes(errorCode) && (
             <Button
               label="Open Settings"
               variant="secondary"

@@ -1,14 +1,9 @@
 import type { ImportErrorCode, ImportResult } from "@detent/domain/api";
-import type { ImportSource, StravaRemovalPreview } from "@detent/domain/imports";
+import { RIDE_SOURCE_LABELS, type StravaRemovalPreview } from "@detent/domain/imports";
 import type { Integration } from "@detent/domain/records";
 import { formatCount } from "@detent/domain/units";
 
 import type { Toast } from "@/hooks/use-toast";
-
-export const PROVIDER_NAMES: Record<ImportSource, string> = {
-  strava: "Strava",
-  health: "Apple Health",
-};
 
 const HEALTH_ACCESS_STEPS =
   "To allow access, open Settings, go to Privacy & Security › Health › Detent, and turn on Workouts.";
@@ -31,6 +26,10 @@ const IMPORT_ERROR_MESSAGES: Partial<Record<string, ImportErrorMessage>> = {
     title: "Strava isn’t answering",
     text: "No rides are lost. The next sync picks them up.",
   },
+  health_unauthorized: {
+    title: "Apple Health is paused",
+    text: "If the workouts on this iPhone are yours, tap Sync now to import them.",
+  },
   health_unreadable: { title: "Can’t read Apple Health", text: HEALTH_ACCESS_STEPS },
   health_empty: {
     title: "No rides found",
@@ -50,7 +49,7 @@ export function summarizeIntegrations(
 ): string {
   const connectedNames = integrations
     .filter(({ connected }) => connected)
-    .map(({ provider }) => PROVIDER_NAMES[provider]);
+    .map(({ provider }) => RIDE_SOURCE_LABELS[provider]);
   if (connectedNames.length > 0 && !isSubscriber) return "Imports are paused";
   const [errorCode] = integrations.flatMap(({ lastErrorCode }) => lastErrorCode ?? []);
   if (errorCode !== undefined) return getImportErrorMessage(errorCode).title;

@@ -1,4 +1,4 @@
-import { listRidesFromSource, type ImportSource } from "@detent/domain/imports";
+import { listRidesFromSource, RIDE_SOURCE_LABELS, type ImportSource } from "@detent/domain/imports";
 import type { Integration } from "@detent/domain/records";
 import { formatRelativeDate, formatTime } from "@detent/domain/units";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -7,11 +7,10 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { CardHeader, Panel } from "@/components/ui/card";
+import { Columns } from "@/components/ui/columns";
 import { Metric } from "@/components/ui/metric";
 import { useNow } from "@/hooks/use-now";
 import { useAccountRecords } from "@/hooks/use-records";
-
-import { PROVIDER_NAMES } from "./import-messages";
 
 export interface ProviderCardProps {
   integration: Integration;
@@ -24,7 +23,7 @@ const ACTIVE_LABELS: Record<ImportSource, string> = { strava: "Connected", healt
 export function ProviderHeader({ integration, isSubscriber }: ProviderCardProps) {
   const { provider, connected, lastErrorCode } = integration;
   return (
-    <CardHeader title={PROVIDER_NAMES[provider]}>
+    <CardHeader title={RIDE_SOURCE_LABELS[provider]}>
       {connected && (
         <Badge
           label={isSubscriber ? ACTIVE_LABELS[provider] : "Paused"}
@@ -44,7 +43,7 @@ export function ImportStats({
   const now = useNow();
   const rideCount = listRidesFromSource(useAccountRecords(), provider).length;
   return (
-    <View className="flex-row gap-2">
+    <Columns>
       <Panel className="flex-[2]">
         <Metric
           label="Imported"
@@ -61,7 +60,7 @@ export function ImportStats({
           unit={lastSyncAt ? formatTime(lastSyncAt) : undefined}
         />
       </Panel>
-    </View>
+    </Columns>
   );
 }
 
@@ -80,7 +79,7 @@ export function ProviderButtons({
   sync,
   disconnect,
 }: ProviderButtonsProps) {
-  const providerName = PROVIDER_NAMES[integration.provider];
+  const providerName = RIDE_SOURCE_LABELS[integration.provider];
   return (
     <View className="flex-row flex-wrap gap-2">
       {integration.connected && (

@@ -27,14 +27,14 @@ const confirmationFormSchema = object({
 });
 
 export function DeleteAccountScreen() {
-  const services = useApp();
+  const { adapters, sessionManager } = useApp();
   const { api } = useSession();
   const { email, subscriptionStore } = useUser();
   const { showToast } = useToast();
-  const storeLabel = STORES[subscriptionStore ?? services.adapters.storeBilling.storeName].label;
+  const storeLabel = STORES[subscriptionStore ?? adapters.storeBilling.storeName].label;
 
   async function submitDeletion() {
-    await deleteAccount(api, services);
+    await deleteAccount(api, sessionManager);
     showToast({ text: "Your account has been deleted", tone: "success" });
   }
 

@@ -9,11 +9,11 @@ import { useObservable } from "@/hooks/use-observable";
 import { useSession } from "@/hooks/use-session";
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
-  const services = useApp();
+  const { sessionManager } = useApp();
   const { api, store } = useSession();
   const { pendingMutations, rejectedMutations } = useObservable(store.outbox.state);
   const unsyncedCount = pendingMutations.length + rejectedMutations.length;
-  const signOutAction = useAction(() => signOut(api, services));
+  const signOutAction = useAction(() => signOut(api, sessionManager));
 
   return (
     <ConfirmSheet

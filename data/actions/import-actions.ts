@@ -24,6 +24,7 @@ import {
   importHealthRides,
   type HealthAdapters,
 } from "../health/import-health-rides";
+import { IS_AUTHORIZED_KEY } from "../health/storage-keys";
 import type { RecordStore } from "../record-store";
 import { runBetweenSyncs } from "../run-between-syncs";
 import type { Session } from "../session";
@@ -86,6 +87,7 @@ export async function startHealthImport(
   adapters: HealthAdapters,
 ): Promise<ImportResult | null> {
   if (!(await adapters.health?.requestAuthorization())) return HEALTH_UNREADABLE_RESULT;
+  await session.storage.writeValue(IS_AUTHORIZED_KEY, true);
   await session.store.savePatches([
     buildCreatePatch("integration", buildDisconnectedIntegration("health")),
     buildUpdatePatch("integration", INTEGRATION_IDS.health, { connected: true }),

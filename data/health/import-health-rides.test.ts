@@ -53,6 +53,7 @@ async function openDevice(workouts: FakeWorkout[], existingUser?: TestUser) {
     health,
     startImport: () => startHealthImport(session, adapters),
     runImport: () => importHealthRides(session, adapters),
+    runBackgroundImport: () => importHealthRides(session, adapters, "background"),
     listRides: () => session.store.records.getValue().bikes.flatMap(({ rides }) => rides),
     getIntegration: () => getIntegration(session.store.records.getValue(), "health"),
   };
@@ -104,7 +105,7 @@ describe("one device", () => {
     expect(await device.runImport()).toEqual({ importedCount: 1, errorCode: null });
   });
 
-  it("keeps lastSyncAt when a locked phone fails the query", async () => {
+  it("stores the error and keeps lastSyncAt when a query fails", async () => {
     const device = await openDevice([WORKOUT]);
     await device.startImport();
     const integration = device.getIntegration();
@@ -113,6 +114,16 @@ describe("one device", () => {
     await device.runImport();
 
     expect(device.getIntegration()).toEqual({ ...integration, lastErrorCode: "health_unreadable" });
+  });
+
+  it("stores no error when a query fails in the background", async () => {
+    const device = await openDevice([WORKOUT]);
+    await device.startImport();
+    device.health.isAvailable = false;
+
+    await device.runBackgroundImport();
+
+    expect(device.getIntegration().lastErrorCode).toBeNull();
   });
 
   it("stops after disconnecting, and keeps the rides", async () => {
@@ -226,9 +237,21 @@ describe("two devices", () => {
     await firstDevice.syncRecords();
     const secondDevice = await openDevice([EARLIER_RUN], firstDevice.user);
 
-    await secondDevice.runImport();
+    await secondDevice.startImport();
     await secondDevice.syncRecords();
 
     expect(secondDevice.listRides()).toHaveLength(1);
+  });
+
+  it("import nothing from the second until the user starts the import on it", async () => {
+    const firstDevice = await openDevice([]);
+    await firstDevice.startImport();
+    await firstDevice.syncRecords();
+    const secondDevice = await openDevice([WORKOUT], firstDevice.user);
+
+    await secondDevice.runImport();
+
+    expect(secondDevice.listRides()).toEqual([]);
+    expect(secondDevice.getIntegration().lastErrorCode).toBe("health_unauthorized");
   });
 });

@@ -16,9 +16,15 @@ import type { Adapters } from "@/platform/adapters";
 import type { RecordStore } from "../record-store";
 import type { Session } from "../session";
 import { reportDeletedWorkouts } from "./report-deletions";
+import { IS_AUTHORIZED_KEY } from "./storage-keys";
 
 export type HealthAdapters = Pick<Adapters, "health" | "getNow">;
+type AppState = "foreground" | "background";
 
+const HEALTH_UNAUTHORIZED_RESULT: ImportResult = {
+  importedCount: 0,
+  errorCode: "health_unauthorized",
+};
 export const HEALTH_UNREADABLE_RESULT: ImportResult = {
   importedCount: 0,
   errorCode: "health_unreadable",
@@ -51,6 +57,7 @@ function saveStatus(
 async function runImport(
   session: Session,
   { health, getNow }: HealthAdapters,
+  appState: AppState,
 ): Promise<ImportResult | null> {
   const { store } = session;
   const now = getNow();
@@ -58,18 +65,24 @@ async function runImport(
   if (!health || !integration?.connected || session.signal.aborted) return null;
   if (!hasActiveSubscription(store.records.getValue().user, now)) return null;
 
+  if (!(await session.storage.readValue(IS_AUTHORIZED_KEY))) {
+    await saveStatus(store, integration, HEALTH_UNAUTHORIZED_RESULT, now);
+    return HEALTH_UNAUTHORIZED_RESULT;
+  }
+
   const importStart = calculateImportStart(integration.lastSyncAt, now);
-  // A query fails while the phone is locked, and until this phone has asked for permission.
   const workouts = await health.listWorkouts(importStart, now.toISOString()).catch(() => null);
   if (!workouts) {
-    await saveStatus(store, integration, HEALTH_UNREADABLE_RESULT, now);
+    // Every query fails while the phone is locked, which it usually is during a background task.
+    if (appState === "foreground")
+      await saveStatus(store, integration, HEALTH_UNREADABLE_RESULT, now);
     return HEALTH_UNREADABLE_RESULT;
   }
 
   const activities = workouts.flatMap((workout) => parseHealthWorkout(workout) ?? []);
   const result = await saveActivities(store, activities);
   await saveStatus(store, integration, result, now);
-  await reportDeletedWorkouts(session, activities);
+  await reportDeletedWorkouts(session, activities, now);
   return result;
 }
 
@@ -77,6 +90,7 @@ async function runImport(
 export function importHealthRides(
   session: Session,
   adapters: HealthAdapters,
+  appState: AppState = "foreground",
 ): Promise<ImportResult | null> {
-  return session.healthImportQueue.runTask(() => runImport(session, adapters));
+  return session.healthImportQueue.runTask(() => runImport(session, adapters, appState));
 }

@@ -4,9 +4,7 @@ import { findDeletedWorkouts, type Activity, type SeenWorkout } from "@detent/do
 import { ConnectionError } from "../api-client";
 import { runBetweenSyncs } from "../run-between-syncs";
 import type { Session } from "../session";
-
-/** Stored for each device, because another iPhone's Health store can hold other workouts. */
-const SEEN_WORKOUTS_KEY = "health/seen-workouts";
+import { SEEN_WORKOUTS_KEY } from "./storage-keys";
 
 /** Returns false when the server is unreachable. */
 async function sendDeletions(session: Session, workouts: SeenWorkout[]): Promise<boolean> {
@@ -26,6 +24,7 @@ async function sendDeletions(session: Session, workouts: SeenWorkout[]): Promise
 export async function reportDeletedWorkouts(
   session: Session,
   activities: Activity[],
+  now: Date,
 ): Promise<void> {
   const previousWorkouts = (await session.storage.readValue(SEEN_WORKOUTS_KEY)) as
     SeenWorkout[] | null;
@@ -33,7 +32,7 @@ export async function reportDeletedWorkouts(
     externalId,
     startAt: details.startAt,
   }));
-  const deletedWorkouts = findDeletedWorkouts(previousWorkouts ?? [], workouts);
+  const deletedWorkouts = findDeletedWorkouts(previousWorkouts ?? [], workouts, now);
 
   const isReported =
     deletedWorkouts.length === 0 || (await sendDeletions(session, deletedWorkouts));

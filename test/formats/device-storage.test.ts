@@ -24,6 +24,7 @@ async function restoreStore(): Promise<RecordStore> {
     fetch: () => Promise.reject(new Error("the device is offline")),
     storage,
     secureStorage: storage,
+    sharing: { removeSharedFiles: () => undefined },
     createId: randomUUID,
     getNow: () => new Date(),
   }).restoreSession();

@@ -5,6 +5,7 @@ export type ImportErrorCode =
   | "access_revoked"
   | "rate_limited"
   | "provider_unavailable"
+  | "health_unauthorized"
   | "health_unreadable"
   | "health_empty"
   | "no_bike";

@@ -1,6 +1,7 @@
 import { formatISO9075 } from "date-fns/formatISO9075";
 
 import { formatAdjusterSetting } from "../adjusters/index.ts";
+import { RIDE_SOURCE_LABELS } from "../imports/index.ts";
 import {
   compareTimestamps,
   formatComponentName,
@@ -21,12 +22,6 @@ import {
   type PressureUnit,
 } from "../units/index.ts";
 import type { ExportTable } from "./table.ts";
-
-const SOURCE_LABELS: Record<Ride["source"], string> = {
-  manual: "Manual",
-  strava: "Strava",
-  health: "Apple Health",
-};
 
 interface RideEntry {
   ride: Ride;
@@ -100,7 +95,7 @@ export function buildRideTable({ user, bikes }: AccountRecords): ExportTable {
       ride.feel,
       ride.outcome && OUTCOME_LABELS[ride.outcome],
       ride.notes,
-      SOURCE_LABELS[ride.source],
+      RIDE_SOURCE_LABELS[ride.source],
       settingsByKind.fork ?? null,
       settingsByKind.shock ?? null,
     ]),

@@ -12,6 +12,12 @@ export const UNTITLED_RIDE_TITLE = "Ride";
 
 export type ImportSource = Integration["provider"];
 
+export const RIDE_SOURCE_LABELS: Record<Ride["source"], string> = {
+  manual: "Manual",
+  strava: "Strava",
+  health: "Apple Health",
+};
+
 /** The fields of a ride that its provider supplies. */
 type ActivityDetails = Pick<
   Ride,

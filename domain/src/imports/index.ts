@@ -1,4 +1,4 @@
-export { normalizeName, type Activity, type ImportSource } from "./activity.ts";
+export { normalizeName, RIDE_SOURCE_LABELS, type Activity, type ImportSource } from "./activity.ts";
 export type { BikeAssignment, GearMapping } from "./bike-assignment.ts";
 export * from "./device-patches.ts";
 export * from "./health-deletions.ts";
