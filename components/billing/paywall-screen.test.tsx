@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { fillField, pressButton, selectOption } from "@/test/app/interactions";
 import { renderApp } from "@/test/app/render-app";
+import { overrideServerConfig } from "@/test/app/server-config";
 import { createSignedInDevice, type TestDevice } from "@/test/app/test-device";
 import { PERIOD_END } from "@/test/builders/billing";
 import { buildBikeWithBaseline } from "@/test/builders/suspension";
@@ -89,4 +90,13 @@ it("reports a restore that finds no subscription", async () => {
   await pressButton("Restore purchases");
 
   expect(await screen.findByText("No active subscription found")).toBeOnTheScreen();
+});
+
+it("offers no purchase and no restore when the server has no store", async () => {
+  const device = overrideServerConfig(await createSignedInDevice(), { billingStores: [] });
+
+  await renderApp(device, "/paywall");
+
+  expect(await screen.findByText("Not on sale yet")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^(Subscribe|Restore)/ })).not.toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { PlanId } from "@detent/domain/api";
 import { hasActiveSubscription } from "@detent/domain/records";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
@@ -9,8 +9,10 @@ import { Button } from "@/components/ui/button";
 import { StackHeader } from "@/components/ui/header";
 import { LegalLinks } from "@/components/ui/legal-links";
 import { navigateBack } from "@/components/ui/navigation";
+import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { loadPlanProducts } from "@/data/billing/plans";
 import { useAdapters } from "@/hooks/use-app";
 import { useBilling } from "@/hooks/use-billing";
 import { useNow } from "@/hooks/use-now";
@@ -24,7 +26,7 @@ import { PaywallIntro } from "./paywall-intro";
 import { formatPlanPrice, PlanPicker } from "./plan-picker";
 import { PricesPlaceholder } from "./prices-placeholder";
 import { STORES } from "./stores";
-import { usePlanProducts } from "./use-plan-products";
+import { useIsStoreConfigured } from "./use-is-store-configured";
 
 /** Covers a purchase, a restore, an approved pending purchase and a purchase on another device. */
 function useCloseWhenSubscribed(): void {
@@ -42,15 +44,32 @@ function useCloseWhenSubscribed(): void {
 export function PaywallScreen() {
   useCloseWhenSubscribed();
   const billing = useBilling();
-  const storeLabel = STORES[useAdapters().storeBilling.storeName].label;
+  const { storeBilling } = useAdapters();
+  const storeLabel = STORES[storeBilling.storeName].label;
   const isConnected = useIsConnected();
-  const productsQuery = usePlanProducts(isConnected);
+  const isStoreConfigured = useIsStoreConfigured();
+  const productsQuery = useQuery({
+    queryKey: ["planProducts"],
+    queryFn: () => loadPlanProducts(storeBilling),
+    enabled: isConnected && isStoreConfigured === true,
+  });
   const products = isConnected ? productsQuery.data : undefined;
   const [planId, setPlanId] = useState<PlanId>("yearly");
   const { mutate, isPending, variables, data, error } = useMutation({
     mutationFn: (action: "purchase" | "restore") =>
       action === "purchase" ? billing.purchase(planId) : billing.restore(),
   });
+
+  const header = <StackHeader title="Detent Pro" />;
+  if (isStoreConfigured === false) {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={navigateBack} />}>
+        <PaywallIntro />
+        <BenefitsCard />
+        <Notice title="Not on sale yet" text={`Detent Pro isn’t available in ${storeLabel} yet.`} />
+      </Screen>
+    );
+  }
 
   const footer = (
     <>
@@ -74,7 +93,7 @@ export function PaywallScreen() {
   );
 
   return (
-    <Screen header={<StackHeader title="Detent Pro" />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <PaywallIntro />
       <BenefitsCard />
       {products ? (

@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { mergeClassNames } from "@/components/ui/class-names";
+import { Columns } from "@/components/ui/columns";
 import { Icon } from "@/components/ui/icon";
 import { Metric } from "@/components/ui/metric";
 import { Text } from "@/components/ui/text";
@@ -65,9 +66,9 @@ function PlanOption({
 
 export function PlanPicker(props: PlanPickerProps) {
   return (
-    <View role="radiogroup" aria-label="Plan" className="flex-row gap-3">
+    <Columns role="radiogroup" aria-label="Plan">
       <PlanOption planId="yearly" {...props} />
       <PlanOption planId="monthly" {...props} />
-    </View>
+    </Columns>
   );
 }

@@ -11,14 +11,18 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card, CardHeader } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
+import { useImportSources } from "@/hooks/use-import-sources";
 import { useNow } from "@/hooks/use-now";
 import { useUser } from "@/hooks/use-records";
 
 import { ManageSubscriptionRow } from "./manage-subscription-row";
+import { useIsStoreConfigured } from "./use-is-store-configured";
 
 export function SubscriptionCard() {
   const user = useUser();
   const now = useNow();
+  const isStoreConfigured = useIsStoreConfigured();
+  const hasImportSource = useImportSources().length > 0;
   const remainingCount = countRemainingTunes(user, now);
   // A former subscriber keeps the link, because a failed payment is fixed in the store.
   const manageRow = user.subscriptionStore && (
@@ -35,7 +39,9 @@ export function SubscriptionCard() {
           subtitle={`Resets on ${formatTuneResetDate(now)}`}
         />
         {manageRow}
-        <Button label="Get Detent Pro" size="compact" onPress={() => router.push("/paywall")} />
+        {isStoreConfigured !== false && (
+          <Button label="Get Detent Pro" size="compact" onPress={() => router.push("/paywall")} />
+        )}
       </Card>
     );
   }
@@ -48,7 +54,7 @@ export function SubscriptionCard() {
         <ListRow
           icon={SlidersHorizontal}
           iconColor="accent-text"
-          title="Unlimited tunes and import"
+          title={hasImportSource ? "Unlimited tunes and import" : "Unlimited tunes"}
           subtitle={`This period runs to ${formatDate(user.subscriptionExpiresAt, now)}`}
         />
       )}

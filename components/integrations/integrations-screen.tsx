@@ -5,10 +5,9 @@ import CopyCheck from "lucide-react-native/icons/copy-check";
 import { StackHeader } from "@/components/ui/header";
 import { Footnote, Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
-import { useAdapters } from "@/hooks/use-app";
+import { useImportSources } from "@/hooks/use-import-sources";
 import { useNow } from "@/hooks/use-now";
 import { useAccountRecords } from "@/hooks/use-records";
-import { useServerConfig } from "@/hooks/use-server-config";
 
 import { DefaultBikeCard } from "./default-bike-card";
 import { HealthCard } from "./health-card";
@@ -20,10 +19,8 @@ export function IntegrationsScreen() {
   const isSubscriber = hasActiveSubscription(account.user, useNow());
   const strava = getIntegration(account, "strava");
   const health = getIntegration(account, "health");
-  // Offline, the configuration is unknown and the card shows that it needs a connection.
-  const hasStrava = useServerConfig().data?.hasStrava !== false || strava.connected;
-  const hasHealth = useAdapters().health !== null;
-  const hasProvider = hasStrava || hasHealth;
+  const sources = useImportSources();
+  const hasProvider = sources.length > 0;
 
   return (
     <Screen header={<StackHeader title="Integrations" subtitle="Automatic ride import" />}>
@@ -33,8 +30,12 @@ export function IntegrationsScreen() {
       {hasProvider && !isSubscriber && (
         <SubscriptionNotice isPaused={strava.connected || health.connected} />
       )}
-      {hasStrava && <StravaCard integration={strava} isSubscriber={isSubscriber} />}
-      {hasHealth && <HealthCard integration={health} isSubscriber={isSubscriber} />}
+      {sources.includes("strava") && (
+        <StravaCard integration={strava} isSubscriber={isSubscriber} />
+      )}
+      {sources.includes("health") && (
+        <HealthCard integration={health} isSubscriber={isSubscriber} />
+      )}
       <DefaultBikeCard />
       <Footnote
         icon={CopyCheck}

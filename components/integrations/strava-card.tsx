@@ -61,7 +61,7 @@ export function StravaCard({ integration, isSubscriber }: ProviderCardProps) {
       {connected && connectAction.data?.includesPrivateRides === false && (
         <Notice text="You didn’t share private activities, so rides set to “Only You” won’t import." />
       )}
-      {isOffline && <ConnectionNotice text="Your Strava rides arrive when you’re back online." />}
+      {isOffline && <ConnectionNotice text="You can connect or sync when you’re back online." />}
       {!connected && (
         <StravaConnectButton
           isLoading={connectAction.isPending}

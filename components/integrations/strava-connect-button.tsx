@@ -49,7 +49,11 @@ export function StravaConnectButton({
       >
         {isLoading && <ActivityIndicator color={BRAND_COLORS.content} />}
         {/* White on this orange has the contrast for large bold text only. */}
-        <Text variant="heading" className="shrink" style={{ color: BRAND_COLORS.content }}>
+        <Text
+          variant="heading"
+          className="shrink text-center"
+          style={{ color: BRAND_COLORS.content }}
+        >
           {LABEL}
         </Text>
       </Pressable>

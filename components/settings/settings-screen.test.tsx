@@ -4,6 +4,7 @@ import { Linking } from "react-native";
 import { SessionManager } from "@/data/session-manager";
 import { fillField, openTab, pressButton, selectOption } from "@/test/app/interactions";
 import { renderApp } from "@/test/app/render-app";
+import { overrideServerConfig } from "@/test/app/server-config";
 import { createSignedInDevice } from "@/test/app/test-device";
 import { buildRide } from "@/test/builders/records";
 import { buildBikeWithBaseline } from "@/test/builders/suspension";
@@ -70,6 +71,18 @@ it("opens the subscriptions page of the store that sold the subscription", async
   await pressButton(/^Manage subscription/);
 
   expect(openUrl).toHaveBeenCalledWith("https://play.google.com/store/account/subscriptions");
+});
+
+it("hides Detent Pro and Integrations when no store and no import source is available", async () => {
+  const device = { ...(await createSignedInDevice()), health: null };
+
+  await renderApp(
+    overrideServerConfig(device, { billingStores: [], hasStrava: false }),
+    "/settings",
+  );
+  await screen.findByRole("link", { name: "Terms of use" });
+
+  expect(screen.queryByText(/Get Detent Pro|Integrations/)).not.toBeOnTheScreen();
 });
 
 it("shares the rides as a CSV file", async () => {

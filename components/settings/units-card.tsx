@@ -7,18 +7,23 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { updateUserSettings } from "@/data/actions/user-actions";
 import { useAction } from "@/hooks/use-action";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useUser } from "@/hooks/use-records";
 import { useSession } from "@/hooks/use-session";
+
+/** Without a width, Yoga stretches the control to the full row, below its label. */
+const CONTROL_WIDTH = 152;
 
 const PRESSURE_OPTIONS = buildOptions({ psi: "psi", bar: "bar" });
 const WEIGHT_OPTIONS = buildOptions({ kg: "kg", lb: "lb" });
 const DISTANCE_OPTIONS = buildOptions({ km: "km", mi: "miles" });
 
 function UnitRow<Unit>(props: SelectionProps<Unit>) {
+  const width = CONTROL_WIDTH * useFontScale();
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <Text variant="strong">{props.label}</Text>
-      <View className="min-w-[152px]">
+      <View className="max-w-full" style={{ width }}>
         <SegmentedControl {...props} />
       </View>
     </View>
