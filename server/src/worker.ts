@@ -1,4 +1,4 @@
-import { lt } from "drizzle-orm";
+import { lt, sql } from "drizzle-orm";
 import { Logger as WorkerLogger, run, type Runner } from "graphile-worker";
 
 import { sessions, signInCodes } from "./db/tables/auth.ts";
@@ -15,6 +15,11 @@ async function deleteExpiredRows({ database, getNow }: AppDependencies): Promise
   await database.delete(signInCodes).where(lt(signInCodes.expiresAt, now.toISOString()));
   await database.delete(oauthRequests).where(lt(oauthRequests.expiresAt, now.toISOString()));
   await database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+  // graphile-worker keeps a job after its last attempt, and a payload can hold a deleted user's token.
+  await database.execute(sql`
+    select graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where attempts >= max_attempts)
+    )`);
 }
 
 /** Runs queued and scheduled jobs. Any number of processes can run it on one database. */
