@@ -190,3 +190,26 @@ describe("ID token verification", () => {
     await expectInvalidGrant('"nonce"');
   });
 });
+
+it.each([
+  {
+    name: "a malformed body",
+    contentType: "multipart/form-data; boundary=x",
+    body: "--x",
+    field: "state",
+  },
+  {
+    name: "an oversized code",
+    contentType: "application/x-www-form-urlencoded",
+    body: `state=1&code=${"x".repeat(5000)}`,
+    field: "code",
+  },
+])("returns invalid_request for a callback with $name", async ({ contentType, body, field }) => {
+  const response = await fetch(`${server.url}/auth/oauth/callback`, {
+    method: "POST",
+    headers: { "Content-Type": contentType },
+    body,
+  });
+
+  expect(await response.json()).toMatchObject({ error: { code: "invalid_request", field } });
+});

@@ -8,7 +8,11 @@ import type { Context } from "hono";
 import { object, string } from "yup";
 
 import type { AppDependencies } from "../dependencies.ts";
-import { addQueryParameters, validateAppRedirectUri } from "../http/app-redirect.ts";
+import {
+  addQueryParameters,
+  EXPIRED_REQUEST_PAGE,
+  validateAppRedirectUri,
+} from "../http/app-redirect.ts";
 import { getClientAddress } from "../http/client-address.ts";
 import { consumeRateLimit } from "../http/rate-limits.ts";
 import type { Router } from "../http/router.ts";
@@ -24,10 +28,7 @@ import {
 
 const CALLBACK_PATH = "/auth/oauth/callback";
 const CANCELLATION_ERRORS = ["access_denied", "user_cancelled_authorize"];
-const EXPIRED_PAGE = `<!doctype html>
-<meta name="viewport" content="width=device-width">
-<title>Detent</title>
-<p style="font: 18px system-ui; margin: 40px 20px">This sign-in has expired. Close this page and try again.</p>`;
+const MAX_PROVIDER_CODE_LENGTH = 4096;
 
 const parameterSchema = string()
   .required()
@@ -41,7 +42,11 @@ const authorizeQuerySchema = object({
   code_challenge_method: string().required().oneOf(["S256"]),
 });
 
-const callbackSchema = object({ state: string().required(), code: string(), error: string() });
+const callbackSchema = object({
+  state: string().required(),
+  code: string().max(MAX_PROVIDER_CODE_LENGTH),
+  error: string(),
+});
 const grantSchema = object({ code: parameterSchema, codeVerifier: parameterSchema });
 
 export function addOAuthRoutes(router: Router, dependencies: AppDependencies): void {
@@ -76,13 +81,14 @@ export function addOAuthRoutes(router: Router, dependencies: AppDependencies): v
 
   // Google redirects with a query, and Apple posts a form.
   router.app.on(["GET", "POST"], CALLBACK_PATH, async (context) => {
-    const parameters = { ...context.req.query(), ...(await context.req.parseBody()) };
+    const form = Object.fromEntries(new URLSearchParams(await context.req.text()));
+    const parameters = { ...context.req.query(), ...form };
     const { state, code, error = "" } = validateInput(callbackSchema, parameters);
     const appError = CANCELLATION_ERRORS.includes(error) ? "access_denied" : "server_error";
     const appUrl = code
       ? await approveOAuthRequest(dependencies, state, code)
       : await rejectOAuthRequest(dependencies, state, appError);
-    return appUrl ? context.redirect(appUrl, 303) : context.html(EXPIRED_PAGE, 400);
+    return appUrl ? context.redirect(appUrl, 303) : context.html(EXPIRED_REQUEST_PAGE, 400);
   });
 
   router.addPublicEndpoint(oauthSignInEndpoint, grantSchema, async ({ body, context }) => {

@@ -41,10 +41,11 @@ describe("authorization", () => {
     await expect(response).rejects.toMatchObject({ field: "redirectUri" });
   });
 
-  it("does not redirect a callback with an unknown state", async () => {
+  it("answers a callback with an unknown state with a page for the browser", async () => {
     const response = await fetch(`${server.url}/strava/callback?code=1&state=unknown`);
 
     expect(response.status).toBe(400);
+    expect(await response.text()).toContain("This link has expired");
   });
 });
 

@@ -20,10 +20,6 @@ const STATE_TTL_MINUTES = 15;
 /** The app requests the first import itself. The job covers an app that closes before it does. */
 const FIRST_IMPORT_DELAY_MINUTES = 1;
 
-function createStateError(): ApiError {
-  return new ApiError("invalid_grant", "state is unknown, expired or already used", "state");
-}
-
 function matchState({ keyring }: AppDependencies, state: string) {
   return eq(stravaAuthorizations.stateHash, keyring.hashText(state));
 }
@@ -57,19 +53,18 @@ export async function createAuthorizationUrl(
 }
 
 /**
- * Returns the app URL that passes Strava's query on. The app completes the connection with its
- * session, so a consent link that is sent to someone else connects nothing.
+ * Returns the app URL that passes Strava's query on, or undefined for an unknown `state`. The app
+ * completes the connection with its session, so a consent link sent to someone else connects nothing.
  */
 export async function buildAppRedirectUrl(
   dependencies: AppDependencies,
   query: Record<string, string>,
-): Promise<string> {
+): Promise<string | undefined> {
   const [authorization] = await dependencies.database
     .select()
     .from(stravaAuthorizations)
     .where(matchState(dependencies, query.state ?? ""));
-  if (!authorization) throw createStateError();
-  return addQueryParameters(authorization.redirectUri, query);
+  return authorization && addQueryParameters(authorization.redirectUri, query);
 }
 
 async function consumeState(dependencies: AppDependencies, userId: string, state: string) {
@@ -82,7 +77,9 @@ async function consumeState(dependencies: AppDependencies, userId: string, state
         gt(stravaAuthorizations.expiresAt, dependencies.getNow().toISOString()),
       ),
     );
-  if (rowCount === 0) throw createStateError();
+  if (rowCount === 0) {
+    throw new ApiError("invalid_grant", "state is unknown, expired or already used", "state");
+  }
 }
 
 function throwAsApiError(error: unknown): never {

@@ -9,6 +9,7 @@ import { createTextSchema, idSchema, serviceItemSchema, TEXT_LIMITS } from "@det
 import { array, boolean, object } from "yup";
 
 import type { AppDependencies } from "../dependencies.ts";
+import { EXPIRED_REQUEST_PAGE } from "../http/app-redirect.ts";
 import { consumeRateLimit } from "../http/rate-limits.ts";
 import { emptyBodySchema, type Router } from "../http/router.ts";
 import { writeRecords } from "../records/record-writer.ts";
@@ -48,9 +49,10 @@ export function addStravaRoutes(router: Router, dependencies: AppDependencies): 
     };
   });
 
-  router.app.get(CALLBACK_PATH, async (context) =>
-    context.redirect(await buildAppRedirectUrl(dependencies, context.req.query())),
-  );
+  router.app.get(CALLBACK_PATH, async (context) => {
+    const appUrl = await buildAppRedirectUrl(dependencies, context.req.query());
+    return appUrl ? context.redirect(appUrl) : context.html(EXPIRED_REQUEST_PAGE, 400);
+  });
 
   router.addUserEndpoint(connectStravaEndpoint, grantSchema, async ({ body, userId }) => {
     await assertSubscription(dependencies, userId);
