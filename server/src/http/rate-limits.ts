@@ -12,7 +12,8 @@ export const HOURLY_RATE_LIMITS = {
   // Mobile carriers put many phones behind one address.
   signInPerClient: 300,
   advicePerUser: 300,
-  providerCallPerUser: 60,
+  // An import takes two or more reads, and Strava allows all users together 100 in 15 minutes.
+  providerCallPerUser: 20,
   receiptPerUser: 120,
 } as const;
 
