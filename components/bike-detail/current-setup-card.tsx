@@ -61,15 +61,17 @@ export function CurrentSetupCard({ bikeId, currentSetup, children }: CurrentSetu
           </Text>
           {name ? <Text variant="caption">{name}</Text> : null}
         </TextColumn>
-        <SetupStatusBadge status={status} isCurrent />
-        <Button
-          label="View setup history"
-          icon={History}
-          variant="ghost"
-          size="icon"
-          className="-my-2.5 -mr-2.5"
-          onPress={() => router.push(`/bikes/${bikeId}/setups`)}
-        />
+        <View className="flex-row items-center gap-1">
+          <SetupStatusBadge status={status} isCurrent />
+          <Button
+            label="View setup history"
+            icon={History}
+            variant="ghost"
+            size="icon"
+            className="-my-2.5 -mr-2.5"
+            onPress={() => router.push(`/bikes/${bikeId}/setups`)}
+          />
+        </View>
       </View>
       {suspension.map((summary) =>
         summary.settings.length === 0 ? (
