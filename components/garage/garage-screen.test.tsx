@@ -69,7 +69,8 @@ it("syncs on reconnect without waiting for the backoff of a failed sync", async 
   act(() => device.network.setOnline(false));
   failingFetch.mockClear();
 
-  await act(() => Promise.resolve(device.network.setOnline(true)));
+  act(() => device.network.setOnline(true));
+  await act(() => Promise.resolve());
 
   expect(failingFetch).toHaveBeenCalledWith(`${device.apiUrl}/sync`, expect.anything());
 });
