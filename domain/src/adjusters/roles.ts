@@ -1,4 +1,4 @@
-import type { AdjusterRole } from "../records/index.ts";
+import type { Adjuster, AdjusterRole } from "../records/index.ts";
 
 export type AdjusterGroup = "spring" | "compression" | "rebound";
 
@@ -95,3 +95,8 @@ export const ADJUSTER_ROLE_DETAILS: Record<AdjusterRole, AdjusterRoleDetails> = 
     effects: { increase: "more", decrease: "less" },
   },
 };
+
+/** True for the air pressure and for a coil's spring rate. */
+export function isMainSpring({ role }: Adjuster): boolean {
+  return role === "airPressure" || role === "springRate";
+}

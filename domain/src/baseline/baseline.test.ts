@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { FORK_ID, SHOCK_ID } from "@/test/builders/records";
 import {
+  buildAdjuster,
   buildAirAdjuster,
   buildFork,
   buildSetupValues,
@@ -54,6 +55,13 @@ describe("calculateBaseline", () => {
         needsSpacerCount: false,
       },
     ]);
+  });
+
+  it("converts the chart's 6 from closed for a 20-click dial that counts from open", () => {
+    const rebound = buildAdjuster({ name: "LSR", role: "lsr", max: 20, direction: "from open" });
+    const fork = buildFork({ adjusters: [buildAirAdjuster(), rebound] });
+
+    expect(getValues(calculateBaseline(buildContext(fork, { components: [fork] }))).LSR).toBe(14);
   });
 
   it.each([

@@ -1,7 +1,7 @@
-import { buildSetupValue, clampToRange } from "../adjusters/index.ts";
+import { buildSetupValue, clampToRange, isMainSpring } from "../adjusters/index.ts";
 import { findFactorySpacerCount } from "../catalog/index.ts";
 import type { Adjuster, Component } from "../records/index.ts";
-import { calculateSagMm, findMainSpringAdjuster, getTargetSagPercent } from "../sag/index.ts";
+import { calculateSagMm, getTargetSagPercent } from "../sag/index.ts";
 import { calculateDampingValue, findPublishedClicks } from "./damping.ts";
 import { calculateForkSpring, calculateSecondaryPressureRatio } from "./fork-spring.ts";
 import { clampToAllowedRange } from "./ranges.ts";
@@ -16,7 +16,7 @@ function resolveSpring(
   context: BaselineContext,
   proposedValue?: number,
 ): Pick<SpringTarget, "value" | "basis"> {
-  const adjuster = findMainSpringAdjuster(component);
+  const adjuster = component.adjusters.find(isMainSpring);
   if (!adjuster) return { value: 0, basis: { kind: "riderWeight" } };
 
   const calculateSpring = component.kind === "fork" ? calculateForkSpring : calculateShockSpring;

@@ -1,7 +1,12 @@
-import { ADJUSTER_ROLE_DETAILS, getOpenValue, offsetValue } from "../adjusters/index.ts";
+import {
+  ADJUSTER_ROLE_DETAILS,
+  convertAdjusterValue,
+  getOpenValue,
+  isMainSpring,
+  offsetValue,
+} from "../adjusters/index.ts";
 import { findCatalogDamper, findDampingChart, readChart } from "../catalog/index.ts";
 import type { Adjuster, AdjusterRole, Component, RidingStyle, Terrain } from "../records/index.ts";
-import { findMainSpringAdjuster } from "../sag/index.ts";
 import { convertToDisplayUnit } from "../units/index.ts";
 import { clampNumber } from "./ranges.ts";
 import type { BaselineContext } from "./types.ts";
@@ -44,7 +49,7 @@ export function findPublishedClicks(
   const chart = findDampingChart(component);
   if (!chart) return clicksByRole;
   const isIndexedByWeight = chart.indexedBy === "weightLb";
-  if (!isIndexedByWeight && chart.indexedBy !== findMainSpringAdjuster(component)?.role)
+  if (!isIndexedByWeight && chart.indexedBy !== component.adjusters.find(isMainSpring)?.role)
     return clicksByRole;
 
   const input = isIndexedByWeight ? convertToDisplayUnit(riderWeightKg, "lb") : springValue;
@@ -81,10 +86,9 @@ export function calculateDampingValue(
     return adjuster.min;
 
   const isCompression = group === "compression";
-  const isCountedAsPublished = adjuster.unit === "clicks" && adjuster.direction === "from closed";
   const value =
-    publishedClicks !== undefined && isCountedAsPublished
-      ? publishedClicks
+    publishedClicks !== undefined && adjuster.unit === "clicks"
+      ? convertAdjusterValue(publishedClicks, { ...adjuster, direction: "from closed" }, adjuster)
       : estimateFromWeight(adjuster, isCompression, context.riderWeightKg);
   if (!isCompression) return value;
 

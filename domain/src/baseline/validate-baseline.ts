@@ -1,5 +1,5 @@
+import { isMainSpring } from "../adjusters/index.ts";
 import type { Adjuster, Component, NumberRange, SetupValue } from "../records/index.ts";
-import { findMainSpringAdjuster } from "../sag/index.ts";
 import { findSetupValue } from "../setup/index.ts";
 import { calculateComponentBaseline } from "./calculate-baseline.ts";
 import { clampToAllowedRange, createToleranceRange } from "./ranges.ts";
@@ -31,7 +31,7 @@ function validateComponentBaseline(
   context: BaselineContext,
   modelValues: readonly SetupValue[],
 ): ComponentBaseline {
-  const springAdjuster = findMainSpringAdjuster(component);
+  const springAdjuster = component.adjusters.find(isMainSpring);
   const springValue =
     springAdjuster && findSetupValue(modelValues, component.id, springAdjuster.name);
   const baseline = calculateComponentBaseline(component, context, springValue);

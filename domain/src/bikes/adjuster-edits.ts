@@ -1,4 +1,4 @@
-import { hasSameCounting } from "../adjusters/index.ts";
+import { hasSameCounting, isMainSpring } from "../adjusters/index.ts";
 import { ADJUSTER_TEMPLATES, buildAdjusters, type ComponentDetails } from "../catalog/index.ts";
 import type { Adjuster, AdjusterRole, Component } from "../records/index.ts";
 import { hasSameRange } from "./adjuster-ranges.ts";
@@ -91,7 +91,7 @@ export function listAdjusterOptions(component: AdjusterSnapshot): AdjusterOption
         adjuster: selectedAdjuster ?? adjuster,
         isSelected: selectedAdjuster !== undefined,
         isDefault: defaults.includes(adjuster),
-        isRequired: adjuster.role === "airPressure" || adjuster.role === "springRate",
+        isRequired: isMainSpring(adjuster),
       };
     },
   );

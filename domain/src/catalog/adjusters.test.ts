@@ -137,3 +137,9 @@ describe("damper adjusters", () => {
     expect(adjusters.filter(({ unit }) => unit === "psi")).toEqual([]);
   });
 });
+
+it("gives a second air chamber the location of its valve", () => {
+  const adjusters = buildAdjusters({ kind: "fork", brand: "Manitou", model: "Mezzer Pro" });
+
+  expect(adjusters.find(({ name }) => name === "IRT")?.location).toMatch(/^Valve at the top/);
+});

@@ -33,7 +33,7 @@ export interface CatalogAdjuster {
   locksWhenClosed?: true;
   /** The trim levels that are built without this adjuster. */
   excludedTrims?: Trim[];
-  /** A published starting value. */
+  /** A published starting value, in clicks from closed. */
   initialValue?: number;
   /** The range is recalled, disputed, or only the lower bound that a chart implies. */
   isEstimate?: true;

@@ -1,4 +1,4 @@
-import { clampToRange, type Adjustment } from "../adjusters/index.ts";
+import { clampToRange, isMainSpring, type Adjustment } from "../adjusters/index.ts";
 import type { Adjuster, Component, SetupValue } from "../records/index.ts";
 import { findSetupValue } from "../setup/index.ts";
 import { classifySag } from "./targets.ts";
@@ -14,11 +14,6 @@ export type SagCorrection =
 
 /** Sag is only roughly inverse to stiffness, and a larger step can overshoot. */
 const MAX_CORRECTION_FRACTION = 0.15;
-
-/** Returns the air pressure or spring rate adjuster. */
-export function findMainSpringAdjuster(component: Component): Adjuster | undefined {
-  return component.adjusters.find(({ role }) => role === "airPressure" || role === "springRate");
-}
 
 function countSteps(adjuster: Adjuster, value: number, sagRatio: number) {
   // A fork coil's value is a grade index, which is not proportional to its rate.
@@ -40,7 +35,7 @@ export function calculateSagCorrection(
   const verdict = classifySag(sagPercent, targetPercent);
   if (verdict === "onTarget") return { kind: "onTarget" };
 
-  const adjuster = findMainSpringAdjuster(component);
+  const adjuster = component.adjusters.find(isMainSpring);
   const from = adjuster && findSetupValue(currentValues, component.id, adjuster.name);
   if (!adjuster || from === undefined) return { kind: "missingValue" };
 
