@@ -9,6 +9,7 @@ import { useState } from "react";
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useUser } from "@/hooks/use-records";
 import { useThemeColors } from "@/hooks/use-theme";
 
@@ -39,6 +40,7 @@ interface DialRowProps {
 /** The dials and levers among `settings`. Pressing one explains it. */
 export function DialRow({ settings, dialSize }: DialRowProps) {
   const { unitsPressure } = useUser();
+  const scaledDialSize = dialSize * useFontScale();
   const [explainedSetting, setExplainedSetting] = useState<AdjusterSetting | null>(null);
   return (
     <View className="flex-row flex-wrap justify-around gap-y-2">
@@ -51,9 +53,9 @@ export function DialRow({ settings, dialSize }: DialRowProps) {
           className="items-center active:opacity-70"
         >
           {isRotaryAdjuster(adjuster) ? (
-            <AdjusterDial adjuster={adjuster} value={value} size={dialSize} />
+            <AdjusterDial adjuster={adjuster} value={value} size={scaledDialSize} />
           ) : (
-            <View className="justify-center" style={{ minHeight: dialSize }}>
+            <View className="justify-center" style={{ minHeight: scaledDialSize }}>
               <LeverPosition adjuster={adjuster} value={value} />
             </View>
           )}
