@@ -96,13 +96,19 @@ describe("large text", () => {
     },
   );
 
-  it("scales the flexBasis of TextColumn up to MAX_FONT_SCALE", () => {
-    setWindow(320, 3.5);
+  it.each([
+    { fontScale: 0.8, flexBasis: 100 },
+    { fontScale: 3.5, flexBasis: 200 },
+  ])(
+    "clamps TextColumn to flexBasis $flexBasis at fontScale $fontScale",
+    ({ fontScale, flexBasis }) => {
+      setWindow(320, fontScale);
 
-    render(<TextColumn minWidth={100}>{null}</TextColumn>);
+      render(<TextColumn minWidth={100}>{null}</TextColumn>);
 
-    expect(screen.root).toHaveStyle({ flexBasis: 200 });
-  });
+      expect(screen.root).toHaveStyle({ flexBasis });
+    },
+  );
 });
 
 it.each([
