@@ -39,7 +39,7 @@ function CountFields({ adjuster }: { adjuster: Adjuster }) {
   const color = getAdjusterColor(adjuster);
   return (
     <>
-      <Panel className="pl-1">
+      <Panel>
         <ListRow
           icon={RotateCw}
           iconColor={color}
