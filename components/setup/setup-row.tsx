@@ -34,7 +34,7 @@ export function SetupRow({ records, summary, now }: SetupRowProps) {
       title={title}
       subtitle={changesText && changesText !== title ? `${changesText}\n${usageText}` : usageText}
       trailing={
-        <View className="flex-row items-center gap-2">
+        <View className="items-end gap-0.5">
           {averageFeel !== null && <FeelScore feel={averageFeel} />}
           <SetupStatusBadge status={status} isCurrent={isCurrent} />
         </View>
