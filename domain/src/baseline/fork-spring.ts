@@ -36,8 +36,8 @@ const WEIGHT_TOLERANCE_LB = 1;
 const DEFAULT_TRAVEL_MM = 140;
 /** The ratio in the EXT and Manitou charts. */
 const DEFAULT_SECONDARY_PRESSURE_RATIO = 1.5;
-/** The estimated rider weights at which the Medium, Firm and Extra firm coils start. */
-const COIL_GRADE_THRESHOLDS_KG = [68, 82, 96];
+/** The estimated rider weights at which the Soft, Medium, Firm and Extra firm coils start. */
+const COIL_GRADE_THRESHOLDS_KG = [54, 68, 82, 96];
 
 function classifyChart(
   chart: PressureChart,

@@ -51,6 +51,7 @@ describe("spring adjusters", () => {
 
   it("gives a coil fork spring grades", () => {
     expect(findAdjuster("Spring rate", { springType: "coil" })?.positionLabels).toEqual([
+      "Extra soft",
       "Soft",
       "Medium",
       "Firm",

@@ -49,8 +49,8 @@ const FORK_SPRING_RATE: Adjuster = {
   name: "Spring rate",
   role: "springRate",
   unit: "positions",
-  max: 3,
-  positionLabels: ["Soft", "Medium", "Firm", "Extra firm"],
+  max: 4,
+  positionLabels: ["Extra soft", "Soft", "Medium", "Firm", "Extra firm"],
   location: "The coil inside the spring leg.",
 };
 
