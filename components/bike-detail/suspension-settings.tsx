@@ -35,7 +35,7 @@ export function SuspensionSettings({ component, settings, springSetting }: Suspe
         {joinDetails([COMPONENT_KIND_LABELS[component.kind], ...otherSettingTexts])}
       </Text>
       <View className="flex-row flex-wrap gap-y-1">
-        <View className="min-w-[70px] grow pt-1.5">
+        <View className="min-w-[28%] grow pt-1.5">
           {springSetting && <SettingMetric setting={springSetting} />}
         </View>
         <View className="shrink grow">
