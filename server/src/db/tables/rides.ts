@@ -25,7 +25,7 @@ export const rides = pgTable(
   },
   (table) => [
     ...defineBikeChildKeys("rides", table),
-    index("rides_start_index").on(table.userId, table.bikeId, table.startAt),
+    index("rides_start_index").on(table.userId, table.bikeId, table.startAt, table.id),
     index("rides_user_start_index").on(table.userId, table.startAt),
     unique("rides_external_key").on(table.userId, table.source, table.externalId),
   ],

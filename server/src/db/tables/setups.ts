@@ -44,7 +44,7 @@ export const setups = pgTable(
     ...defineBikeChildKeys("setups", table),
     defineSameBikeForeignKey("setups_parent_fk", table, table.parentSetupId, table),
     defineSameBikeForeignKey("setups_session_fk", table, table.tuneSessionId, tuneSessions),
-    index("setups_created_index").on(table.userId, table.bikeId, table.createdAt),
+    index("setups_created_index").on(table.userId, table.bikeId, table.createdAt, table.id),
   ],
 );
 
@@ -59,6 +59,12 @@ export const setupActivations = pgTable(
   (table) => [
     ...defineBikeChildKeys("setup_activations", table),
     defineSameBikeForeignKey("setup_activations_setup_fk", table, table.setupId, setups),
+    index("setup_activations_time_index").on(
+      table.userId,
+      table.bikeId,
+      table.activatedAt,
+      table.id,
+    ),
   ],
 );
 
