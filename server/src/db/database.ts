@@ -22,6 +22,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** A Drizzle instance caches its column names, so each connection keeps one. */
+const drizzleByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
 /** Replaces `database.transaction`, which never releases its connection when BEGIN fails. */
 export async function runTransaction<Result>(
   database: Database,
@@ -29,8 +32,10 @@ export async function runTransaction<Result>(
   config?: PgTransactionConfig,
 ): Promise<Result> {
   const client = await database.$client.connect();
+  const connection = drizzleByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  drizzleByClient.set(client, connection);
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback, config);
+    return await connection.transaction(callback, config);
   } finally {
     client.release();
   }

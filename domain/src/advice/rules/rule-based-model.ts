@@ -4,13 +4,30 @@ import type { Advice, AdviceContext, AdviceModel, ProposedChange } from "../mode
 import { buildConclusion, findServiceRecommendation, toProposedChange } from "./conclusion.ts";
 import { buildDiagnosis } from "./diagnosis.ts";
 import { findNextQuestion } from "./next-question.ts";
-import { listRatedTrials, rankChanges, type RankedChange } from "./ranking.ts";
+import { listRatedTrials, rankChanges, type RankedChange, type RatedTrial } from "./ranking.ts";
 import { readConversation } from "./read-conversation.ts";
 import { listSkippedChanges } from "./selection.ts";
+import type { Observation } from "./types.ts";
+
+interface ContextAnalysis {
+  observations: Observation[];
+  trials: RatedTrial[];
+}
+
+/** Matching phrases is the slow step, and one request passes its context to several functions here. */
+const analysisCache = new WeakMap<AdviceContext, ContextAnalysis>();
+
+function analyzeContext(context: AdviceContext): ContextAnalysis {
+  const analysis = analysisCache.get(context) ?? {
+    observations: readConversation(context),
+    trials: listRatedTrials(context),
+  };
+  analysisCache.set(context, analysis);
+  return analysis;
+}
 
 function buildAdvice(context: AdviceContext): Advice {
-  const observations = readConversation(context);
-  const trials = listRatedTrials(context);
+  const { observations, trials } = analyzeContext(context);
   const question = findNextQuestion(context, observations, trials);
   if (!question) return buildConclusion(context, observations, trials);
   return {
@@ -22,11 +39,8 @@ function buildAdvice(context: AdviceContext): Advice {
 }
 
 function rankConversationChanges(context: AdviceContext): RankedChange[][] {
-  return rankChanges(
-    context,
-    buildDiagnosis(context, readConversation(context)),
-    listRatedTrials(context),
-  );
+  const { observations, trials } = analyzeContext(context);
+  return rankChanges(context, buildDiagnosis(context, observations), trials);
 }
 
 /** Lists the permitted changes for the conversation so far, best first, one for each adjuster. */
@@ -43,7 +57,7 @@ export function listCandidateChanges(context: AdviceContext): ProposedChange[] {
 
 /** Returns the service recommendation that the rules would give for the conversation so far. */
 export function findSuspectedFault(context: AdviceContext): string | undefined {
-  return findServiceRecommendation(context, readConversation(context))?.text;
+  return findServiceRecommendation(context, analyzeContext(context).observations)?.text;
 }
 
 /** Lists the blocked changes that the rules would otherwise have proposed. */
