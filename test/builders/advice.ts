@@ -71,7 +71,7 @@ function summarizeChanges(components: readonly Component[], changes: readonly Ch
 
 /** Runs a whole conversation with the rule-based model. */
 export async function runRuleBasedTune(symptom: string, options: TuneOptions = {}) {
-  const context = buildContext(symptom, options);
+  let context = buildContext(symptom, options);
   // requestAdvice throws on a fourth question, which bounds the loop.
   for (;;) {
     const advice = await requestAdvice(ruleBasedAdviceModel, context, new AbortController().signal);
@@ -84,6 +84,6 @@ export async function runRuleBasedTune(symptom: string, options: TuneOptions = {
 
     const { messages } = buildConversation(context.messages, advice, NOW);
     const reply = options.replies?.[advice.questionId ?? ""] ?? NOT_SURE_REPLY;
-    context.messages = appendUserMessage(messages, reply, NOW);
+    context = { ...context, messages: appendUserMessage(messages, reply, NOW) };
   }
 }

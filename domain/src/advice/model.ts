@@ -30,21 +30,21 @@ export interface SetupSummary {
 
 /** Everything a model may know. It has no email address and no field imported from a provider. */
 export interface AdviceContext {
-  riderWeightKg: number | null;
-  style: RidingStyle;
-  bike: Pick<Bike, "make" | "model" | "year" | "wheelSize">;
+  readonly riderWeightKg: number | null;
+  readonly style: RidingStyle;
+  readonly bike: Pick<Bike, "make" | "model" | "year" | "wheelSize">;
   /** The installed fork and shock. */
-  components: Component[];
-  currentValues: SetupValue[];
+  readonly components: Component[];
+  readonly currentValues: SetupValue[];
   /** Newest first. */
-  recentSetups: SetupSummary[];
-  blockedChanges: BlockedChange[];
+  readonly recentSetups: SetupSummary[];
+  readonly blockedChanges: BlockedChange[];
   /** Recent measurements that were taken at the current spring setting. */
-  measuredSag: { componentId: string; sagPercent: number }[];
-  recentRideFeedback: Pick<Ride, "feel" | "outcome" | "terrain" | "notes">[];
-  end: TuneEnd;
+  readonly measuredSag: { componentId: string; sagPercent: number }[];
+  readonly recentRideFeedback: Pick<Ride, "feel" | "outcome" | "terrain" | "notes">[];
+  readonly end: TuneEnd;
   /** The symptom, then alternating questions and answers. */
-  messages: TuneMessage[];
+  readonly messages: TuneMessage[];
 }
 
 export interface ProposedChange extends AdjusterReference {
